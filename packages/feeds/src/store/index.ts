@@ -1,4 +1,5 @@
 export { type Imported, withoutStamp } from './checks.ts';
+export { digestOf, drawDigest, sliceDigest } from './digest.ts';
 export {
   fileStamp,
   NOTICES,
