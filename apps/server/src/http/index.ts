@@ -1,0 +1,3 @@
+export { sessionOf, userIdOf } from './access.ts';
+export { ApiError } from './errors.ts';
+export { perAddress, perSession } from './limits.ts';
