@@ -1,0 +1,3 @@
+export function DrawsShell(): null {
+  return null;
+}

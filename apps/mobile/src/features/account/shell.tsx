@@ -1,0 +1,3 @@
+export function AccountShell(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AlertsShell(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PremiumShell(): null {
+  return null;
+}

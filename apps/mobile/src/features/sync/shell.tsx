@@ -1,0 +1,3 @@
+export function SyncShell(): null {
+  return null;
+}

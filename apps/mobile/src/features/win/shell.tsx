@@ -1,0 +1,3 @@
+export function WinShell(): null {
+  return null;
+}

@@ -1,0 +1,42 @@
+import { defineStrings } from '@/i18n';
+
+export const useText = defineStrings(
+  'shell',
+  {
+    appName: 'Ticket Checker',
+    tabs: 'Main sections',
+    index: 'Home',
+    results: 'Results',
+    scan: 'Scan',
+    vault: 'Vault',
+    lab: 'AI Lab',
+    crashTitle: 'Something went wrong',
+    crashMessage: 'Your saved tickets are safe. Try again, or close the app and open it again.',
+    otherTabTitle: 'Already open in another tab',
+    otherTabMessage: 'Your tickets can be open in one tab at a time. Close the other tab, then try again.',
+    diskFullTitle: 'This device is out of space',
+    diskFullMessage: 'Your saved tickets are safe. Free some space, then try again.',
+    notFoundTitle: 'Page not found',
+    notFoundMessage: 'This link does not lead anywhere in the app.',
+    goHome: 'Go to Home',
+  },
+  {
+    appName: 'Vérif-billet',
+    tabs: 'Sections principales',
+    index: 'Accueil',
+    results: 'Résultats',
+    scan: 'Scanner',
+    vault: 'Coffre',
+    lab: 'Labo IA',
+    crashTitle: 'Un problème est survenu',
+    crashMessage: 'Vos billets enregistrés sont intacts. Réessayez, ou fermez l’application et rouvrez-la.',
+    otherTabTitle: 'Déjà ouverte dans un autre onglet',
+    otherTabMessage:
+      'Vos billets ne s’ouvrent que dans un onglet à la fois. Fermez l’autre onglet, puis réessayez.',
+    diskFullTitle: 'Cet appareil manque d’espace',
+    diskFullMessage: 'Vos billets enregistrés sont intacts. Libérez de l’espace, puis réessayez.',
+    notFoundTitle: 'Page introuvable',
+    notFoundMessage: 'Ce lien ne mène nulle part dans l’application.',
+    goHome: 'Aller à l’accueil',
+  },
+);
