@@ -11,6 +11,15 @@ export interface PublishedPrize {
   shareText?: string;
 }
 
+/** What one side-draw set or one guaranteed-prize number paid. */
+export interface PublishedSidePrize {
+  numbers?: number[];
+  raffleNumber?: string;
+  winners?: number;
+  /** Dollars for each winner, or the whole prize when `winners` is 0 or absent. */
+  amount?: number;
+}
+
 /**
  * One game's result on one day, in the same shape in result files, the database and the API.
  * Amounts are dollars, as operators publish them. An absent field means "not known" and an
@@ -41,10 +50,14 @@ export interface Draw {
   jackpotEstimate?: number;
   jackpotWon?: boolean;
   prizes?: PublishedPrize[];
+  /** Published amounts of Maxmillions, bonus-draw and other sets, and of Super Draw numbers. */
+  sidePrizes?: PublishedSidePrize[];
   /** Publishers disagree, so no ticket can be settled on it. */
   disputed?: boolean;
   /** Who published it. */
   publishers?: string[];
+  /** Some of it was typed by the player. Set on the device alone, by `withOwnDraws`. */
+  enteredByPlayer?: boolean;
 }
 
 export type DrawKey = Pick<Draw, 'gameCode' | 'date'>;

@@ -1,0 +1,3 @@
+export * from './combinations.ts';
+export * from './plays.ts';
+export * from './raffle-numbers.ts';
