@@ -1,0 +1,3 @@
+import { buildIfNeeded } from './lib/web-app.mjs';
+
+await buildIfNeeded();
