@@ -1,0 +1,6 @@
+import { records } from './001-records';
+import { draws } from './002-draws';
+import { scans } from './003-scans';
+
+/** Once released, a script never changes: add another at the end. */
+export const MIGRATIONS = [records, draws, scans];

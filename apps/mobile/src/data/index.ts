@@ -1,0 +1,18 @@
+export type { RequestOptions } from './api/client';
+export { ApiError, type ApiFailure } from './api/errors';
+export { SERVER_URL } from './api/server-url';
+export type { Account } from './api/sessions';
+export type { Database, Sql, SqlValue, Transaction } from './database/database';
+export { StorageError, type StorageErrorCode } from './database/errors';
+export { endAccountSession, startAccountSession, useAccount } from './live/account';
+export { api, type Capabilities, useCapabilities } from './live/api';
+export { now, useNow } from './live/clock';
+export { aiSessions, type Collection, celebrations, claims, favourites, tickets } from './live/collection';
+export { eraseLocalData, onErase } from './live/erase';
+export { isOnline, onlineAtom, useOnline } from './live/online';
+export * from './live/preferences';
+export { defineDeviceSetting, definePreference, type Setting } from './live/setting';
+export { accountAtom, atoms, dataAtom, getData } from './live/state';
+export { openData } from './open-data';
+export type { Undo } from './records/edits';
+export type { Item } from './records/record-store';

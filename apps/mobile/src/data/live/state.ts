@@ -1,0 +1,26 @@
+import { atom, getDefaultStore } from 'jotai';
+import type { ApiClient } from '../api/client';
+import type { Account, Sessions } from '../api/sessions';
+import type { Database } from '../database/database';
+import type { RecordStore } from '../records/record-store';
+
+/** The app has no jotai Provider, so code outside React shares this store with the hooks. */
+export const atoms = getDefaultStore();
+
+export interface Data {
+  db: Database;
+  records: RecordStore;
+  sessions: Sessions;
+  api: ApiClient;
+  hasBackend: boolean;
+}
+
+export const dataAtom = atom<Data | undefined>(undefined);
+export const accountAtom = atom<Account | null>(null);
+export const deviceValuesAtom = atom<Record<string, unknown>>({});
+
+export function getData(): Data {
+  const data = atoms.get(dataAtom);
+  if (!data) throw new Error('openData() has not finished');
+  return data;
+}

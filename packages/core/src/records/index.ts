@@ -1,0 +1,10 @@
+export * from './envelope.ts';
+export * from './kinds/ai-session.ts';
+export * from './kinds/celebration.ts';
+export * from './kinds/claim.ts';
+export * from './kinds/favourite.ts';
+export * from './kinds/index.ts';
+export * from './kinds/preference.ts';
+export * from './kinds/ticket.ts';
+export { type TicketDraw, ticketDrawKey } from './kinds/ticket-draw.ts';
+export * from './merge.ts';
