@@ -58,7 +58,7 @@ export class ApiClient {
       const response = await this.send(path, options, token);
       if (response.status !== 401 || attempt === 3) return this.accept(response);
       const refusal = await refusalOf(response);
-      if (!response.headers.has('www-authenticate') && refusal.code !== 'unauthorized') throw refusal;
+      if (refusal.code !== 'sessionExpired') throw refusal;
       await sessions.discard(token);
       // Another account may have signed in meanwhile, and must not receive this one's request.
       if (session === 'account') throw new ApiError('sessionExpired', refusal);
