@@ -1,6 +1,7 @@
 import type { Day, GameCode } from '@lotto/core';
 import { reconcile, type StoredDraw } from '../reconcile/index.ts';
 import type { Imported } from './checks.ts';
+import { digestOf } from './digest.ts';
 import type { ResultFolders } from './folders.ts';
 import { GameFile } from './game-file.ts';
 import type { OnProblem } from './rows.ts';
@@ -31,6 +32,15 @@ export class GameResults {
   datesChangedSince(earlier: GameResults): Day[] {
     const dates = new Set([...earlier.dates(), ...this.dates()]);
     return [...dates].filter((date) => this.textOn(date) !== earlier.textOn(date));
+  }
+
+  /** Differs whenever any row does. */
+  digest(): string {
+    return digestOf(
+      this.dates()
+        .map((date) => this.textOn(date))
+        .join('\n'),
+    );
   }
 
   private textOn(date: Day): string {
