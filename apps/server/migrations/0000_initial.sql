@@ -7,6 +7,35 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_provider_subject_unique" UNIQUE("provider","subject")
 );
 --> statement-breakpoint
+CREATE TABLE "draw_revisions" (
+	"revision" integer PRIMARY KEY NOT NULL,
+	"cursor" text NOT NULL,
+	CONSTRAINT "draw_revisions_cursor_unique" UNIQUE("cursor")
+);
+--> statement-breakpoint
+CREATE TABLE "draws" (
+	"game_code" text NOT NULL,
+	"date" date NOT NULL,
+	"draw" jsonb NOT NULL,
+	"digest" text NOT NULL,
+	"revision" integer NOT NULL,
+	"imported_at" text,
+	CONSTRAINT "draws_game_code_date_pk" PRIMARY KEY("game_code","date")
+);
+--> statement-breakpoint
+CREATE TABLE "jackpot_notices" (
+	"game_code" text NOT NULL,
+	"date" date NOT NULL,
+	"notice" jsonb NOT NULL,
+	"imported_at" text,
+	CONSTRAINT "jackpot_notices_game_code_date_pk" PRIMARY KEY("game_code","date")
+);
+--> statement-breakpoint
+CREATE TABLE "loaded_result_files" (
+	"game_code" text PRIMARY KEY NOT NULL,
+	"digest" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "subscriptions" (
 	"store" text NOT NULL,
 	"purchase_id" text NOT NULL,
@@ -30,5 +59,6 @@ CREATE TABLE "sessions" (
 --> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "draws_revision_index" ON "draws" USING btree ("revision");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");
