@@ -16,6 +16,7 @@ import { isOnline, watchNetwork } from './live/online';
 import { accountAtom, atoms, dataAtom, deviceValuesAtom } from './live/state';
 import { setAccount } from './records/owners';
 import { RecordStore } from './records/record-store';
+import { STORAGE_NAME } from './storage-name';
 
 /** Everything that the data layer takes from the device. */
 export interface DataPlatform {
@@ -29,7 +30,7 @@ export interface DataPlatform {
 }
 
 const device: DataPlatform = {
-  openDriver: () => openDatabaseAsync('lotto.db'),
+  openDriver: () => openDatabaseAsync(`${STORAGE_NAME}.db`),
   secrets,
   baseUrl: SERVER_URL,
   fetch: streamingFetch as typeof fetch,

@@ -3,7 +3,7 @@ import Joi from 'joi';
 /** Raise it when a body gains a field, so that the server keeps that field when an older build writes. */
 export const SCHEMA_VERSION = 1;
 
-export const MAX_BODY_CHARACTERS = 32_768;
+export const MAX_BODY_CHARACTERS = 65_536;
 
 /** One version of one synced record. `kind` is open, since a newer build may know more kinds. */
 export interface SyncRecord {

@@ -1,7 +1,8 @@
 import * as SecureStore from 'expo-secure-store';
+import { STORAGE_NAME } from '../storage-name';
 import type { SecretStore } from './sessions';
 
-const KEY = 'sessions';
+const KEY = `${STORAGE_NAME}.sessions`;
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const secrets: SecretStore = {

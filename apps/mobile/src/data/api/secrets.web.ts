@@ -1,6 +1,7 @@
+import { STORAGE_NAME } from '../storage-name';
 import type { SecretStore } from './sessions';
 
-const KEY = 'sessions';
+const KEY = `${STORAGE_NAME}.sessions`;
 
 // Browsers have no keychain. This storage is open to the app's own origin alone.
 export const secrets: SecretStore = {

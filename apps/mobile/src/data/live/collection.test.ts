@@ -19,7 +19,7 @@ const ticket = (createdAt = 1) => ({
 });
 const outbox = () => getData().db.all('SELECT kind, id FROM outbox');
 
-let platform;
+let platform = null;
 beforeEach(async () => {
   platform = await openTestData();
 });
