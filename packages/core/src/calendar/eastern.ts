@@ -1,8 +1,6 @@
-import { tzOffset } from '@date-fns/tz';
 import type { Day } from '../model/index.ts';
 import { DAY_MS, dayFromNumber } from './days.ts';
 
-const EASTERN = 'America/Toronto';
 const HOUR_MS = 3_600_000;
 
 /** Hours after the Eastern midnight that begins a draw day. */
@@ -10,7 +8,14 @@ const SALES_CLOSE = 22.5;
 const RESULTS_DUE = 24 + 12;
 const CLAIMS_CLOSE = 24;
 
-const offsetMs = (instant: number): number => tzOffset(EASTERN, new Date(instant)) * 60_000;
+let easternHour: Intl.DateTimeFormat | undefined;
+
+/** From the clock hour, because Hermes lacks the `longOffset` zone names that date libraries read. */
+function offsetMs(instant: number): number {
+  easternHour ??= new Intl.DateTimeFormat('en-US', { timeZone: 'America/Toronto', hour: 'numeric' });
+  const hour = Number.parseInt(easternHour.format(instant), 10);
+  return ((hour - new Date(instant).getUTCHours() - 24) % 12) * HOUR_MS;
+}
 
 /** The instant of an Eastern clock time, which must not be within an hour of a clock change. */
 function easternInstant(day: Day, hours: number): Date {

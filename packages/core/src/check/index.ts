@@ -1,1 +1,5 @@
+export * from './check-ticket.ts';
+export { type PrizeRow, prizeTable } from './prize-table.ts';
+export * from './settle.ts';
 export * from './types.ts';
+export { isAmountPending, type PrizeTotals, prizeTotals } from './verdict.ts';

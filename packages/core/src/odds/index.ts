@@ -1,0 +1,2 @@
+export * from './ticket-odds.ts';
+export * from './tier-odds.ts';
