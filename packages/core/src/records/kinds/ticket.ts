@@ -1,17 +1,12 @@
 import Joi from 'joi';
-import { ADD_ON_CODES, MAIN_GAME_CODES, REGIONS, type TicketDraft } from '../../model/index.ts';
-import { daySchema, momentSchema, numbersSchema } from '../envelope.ts';
+import type { RetailerCheck } from '../../check/index.ts';
+import type { TicketDraft } from '../../model/index.ts';
+import { ticketDraftSchema } from '../../validation/index.ts';
+import { daySchema, momentSchema } from '../envelope.ts';
 import type { Kind } from './kind.ts';
 
-/** The player's note of what a retailer's terminal said. */
-export interface RetailerCheck {
-  outcome: 'won' | 'noPrize';
-  cashCents?: number;
-  freePlays?: number;
-  checkedAt: number;
-}
-
 export interface TicketBody {
+  /** It may break its game's rules, for the player to correct. */
   draft: TicketDraft;
   source: 'scan' | 'manual';
   status: 'ready' | 'needsReview';
@@ -20,36 +15,9 @@ export interface TicketBody {
   retailerCheck?: RetailerCheck;
 }
 
-const printedText = Joi.string().allow('').max(64);
-
-// Shape only: a draft that breaks its game's rules must still be stored, for the player to correct.
-const draftSchema = Joi.object<TicketDraft>({
-  gameCode: Joi.string().valid(...MAIN_GAME_CODES),
-  region: Joi.string().valid(...REGIONS),
-  firstDrawDate: daySchema,
-  drawCount: Joi.number().integer(),
-  lines: Joi.array().items(numbersSchema).max(1000),
-  combination: Joi.boolean(),
-  grandNumbers: Joi.array().items(Joi.number().integer()).max(1000),
-  raffleNumbers: Joi.array().items(printedText).max(1000),
-  addOns: Joi.array()
-    .items(
-      Joi.object({
-        gameCode: Joi.string()
-          .valid(...ADD_ON_CODES)
-          .required(),
-        digits: printedText,
-        numbers: numbersSchema,
-        played: Joi.boolean().required(),
-      }),
-    )
-    .max(200),
-  freePlay: Joi.boolean(),
-});
-
 export const ticket: Kind<TicketBody> = {
   schema: Joi.object<TicketBody>({
-    draft: draftSchema.required(),
+    draft: ticketDraftSchema.required(),
     source: Joi.string().valid('scan', 'manual').required(),
     status: Joi.string().valid('ready', 'needsReview').required(),
     createdAt: momentSchema.required(),
@@ -58,7 +26,7 @@ export const ticket: Kind<TicketBody> = {
       outcome: Joi.string().valid('won', 'noPrize').required(),
       cashCents: Joi.number().integer().min(0),
       freePlays: Joi.number().integer().min(0),
-      checkedAt: momentSchema.required(),
+      checkedOn: daySchema.required(),
     }),
   }),
 };
