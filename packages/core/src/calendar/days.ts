@@ -30,5 +30,10 @@ export function daysBetween(from: Day, to: Day): number {
 
 /** 0 is Sunday. */
 export function weekdayOf(day: Day): number {
-  return new Date(day).getUTCDay();
+  return weekdayOfNumber(dayNumber(day));
+}
+
+/** Day 0 was a Thursday. */
+export function weekdayOfNumber(days: number): number {
+  return (days + 4) % 7;
 }
