@@ -12,7 +12,7 @@ export { eraseLocalData, onErase } from './live/erase';
 export { isOnline, onlineAtom, useOnline } from './live/online';
 export * from './live/preferences';
 export { defineDeviceSetting, definePreference, type Setting } from './live/setting';
-export { accountAtom, atoms, dataAtom, getData } from './live/state';
+export { accountAtom, atoms, dataAtom, getData, syncStateAtom } from './live/state';
 export { openData } from './open-data';
 export type { Undo } from './records/edits';
 export type { Item } from './records/record-store';

@@ -13,10 +13,11 @@ import { MIGRATIONS } from './database/migrations';
 import { now, setClock } from './live/clock';
 import { preferenceRecords } from './live/collection';
 import { isOnline, watchNetwork } from './live/online';
-import { accountAtom, atoms, dataAtom, deviceValuesAtom } from './live/state';
+import { accountAtom, atoms, dataAtom, deviceValuesAtom, syncStateAtom } from './live/state';
 import { setAccount } from './records/owners';
 import { RecordStore } from './records/record-store';
 import { STORAGE_NAME } from './storage-name';
+import { SYNC_OFF, Syncer } from './sync/syncer';
 
 /** Everything that the data layer takes from the device. */
 export interface DataPlatform {
@@ -51,10 +52,12 @@ async function open(platform: DataPlatform): Promise<void> {
   const records = await RecordStore.open({ db, now, newId: platform.newId });
   await setAccount(records, sessions.account?.id);
   const api = new ApiClient({ baseUrl: platform.baseUrl, fetch: platform.fetch, sessions, isOnline });
+  const syncer = new Syncer({ records, api }, (state) => atoms.set(syncStateAtom, state));
 
   atoms.set(deviceValuesAtom, await readAllValues(db));
+  atoms.set(syncStateAtom, SYNC_OFF);
   atoms.set(accountAtom, sessions.account);
-  atoms.set(dataAtom, { db, records, sessions, api, hasBackend: platform.baseUrl !== undefined });
+  atoms.set(dataAtom, { db, records, sessions, api, syncer, hasBackend: platform.baseUrl !== undefined });
   await preferenceRecords.list();
 }
 

@@ -46,3 +46,9 @@ export function successorId(id: string): string {
   const [, base = id, generation = '0'] = /^(.*)~(\d{1,9})$/.exec(id) ?? [];
   return `${base}~${Number(generation) + 1}`;
 }
+
+export type RecordKey = Pick<SyncRecord, 'kind' | 'id'>;
+
+export function keyText({ kind, id }: RecordKey): string {
+  return `${kind}/${id}`;
+}

@@ -8,3 +8,4 @@ export * from './kinds/preference.ts';
 export * from './kinds/ticket.ts';
 export { type TicketDraw, ticketDrawKey } from './kinds/ticket-draw.ts';
 export * from './merge.ts';
+export * from './protocol.ts';

@@ -13,6 +13,8 @@ export interface RequestOptions {
   query?: Record<string, string | number | boolean | undefined>;
   /** `any`, the default, uses the account's session while it holds, and else the anonymous one. */
   session?: 'any' | 'account' | 'none';
+  /** With `session: 'account'`, refuses to send the request if another account has signed in. */
+  accountId?: string;
   /** Aborting rejects with the platform's own error, not an ApiError. */
   signal?: AbortSignal;
   /** How long to wait for the reply to begin. */
@@ -35,11 +37,8 @@ export class ApiClient {
 
   /** The parsed reply. Fields that the schema does not know pass, since the server may be newer. */
   async json<Reply>(path: string, schema: Joi.Schema<Reply>, options?: RequestOptions): Promise<Reply> {
-    return this.parse(await this.request(path, options), schema, options?.signal);
-  }
-
-  async parse<Reply>(response: Response, schema: Joi.Schema<Reply>, signal?: AbortSignal): Promise<Reply> {
-    const reply: unknown = await response.json().catch((error) => this.fail(error, signal));
+    const response = await this.request(path, options);
+    const reply: unknown = await response.json().catch((error) => this.fail(error, options?.signal));
     const { error, value } = schema.required().validate(reply, { allowUnknown: true });
     if (error) throw new ApiError('server', { status: response.status, code: 'unexpectedReply' });
     return value;
@@ -50,6 +49,8 @@ export class ApiClient {
     const { sessions } = this.options;
     const { session = 'any' } = options;
     if (session === 'none') return this.accept(await this.send(path, options));
+
+    if (options.accountId && options.accountId !== sessions.account?.id) throw new ApiError('sessionExpired');
 
     // At worst the account's token is refused, then the anonymous one, and a new one is made.
     for (let attempt = 1; ; attempt++) {

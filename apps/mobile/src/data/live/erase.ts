@@ -1,3 +1,4 @@
+import { endAccountSession } from './account';
 import { getData } from './state';
 
 const erasers = new Set<() => Promise<void>>();
@@ -9,9 +10,9 @@ export function onErase(eraser: () => Promise<void>): void {
 
 /** Leaves the app as it was when installed. Restart it afterwards, since features hold state in memory. */
 export async function eraseLocalData(): Promise<void> {
-  const { db, sessions } = getData();
+  const { db } = getData();
   for (const eraser of erasers) await eraser();
-  await sessions.setAccount(undefined);
+  await endAccountSession();
   await db.transaction(async (tx) => {
     const tables = await tx.all<{ name: string }>(
       `SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT LIKE 'sqlite_%'`,

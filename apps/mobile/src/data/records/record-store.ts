@@ -2,7 +2,9 @@ import {
   type Bodies,
   bodyProblem,
   idSchema,
+  keyText,
   nextStamp,
+  type RecordKey,
   type RecordKind,
   SCHEMA_VERSION,
 } from '@lotto/core/records';
@@ -10,7 +12,7 @@ import type { Database, Sql, Transaction } from '../database/database';
 import { readValue, writeValue } from '../database/device-values';
 import { StorageError } from '../database/errors';
 import { enqueue } from './outbox';
-import { findRows, isUnderstood, keyText, NOBODY, putRows, type Row, type RowKey, selectRows } from './rows';
+import { findRows, isUnderstood, NOBODY, putRows, type Row, selectRows } from './rows';
 
 export interface Item<K extends RecordKind> {
   id: string;
@@ -55,7 +57,7 @@ export class RecordStore {
     readonly device: string,
     public ownership: Ownership,
     /** Server time minus this device's time, as last seen. */
-    public clockOffset: number,
+    private clockOffset: number,
   ) {
     this.db = options.db;
     this.newId = options.newId;
@@ -85,6 +87,11 @@ export class RecordStore {
     return Math.round(this.options.now() + this.clockOffset);
   }
 
+  async correctClock(driftMs: number): Promise<void> {
+    this.clockOffset += driftMs;
+    await writeValue(this.db, 'clockOffset', this.clockOffset);
+  }
+
   subscribe(listener: (event: RecordEvent) => void): () => void {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);
@@ -97,11 +104,11 @@ export class RecordStore {
   }
 
   /** The shown rows with these keys, deleted ones included. */
-  find(sql: Sql, keys: RowKey[]): Promise<Map<string, Row>> {
+  find(sql: Sql, keys: RecordKey[]): Promise<Map<string, Row>> {
     return findRows(sql, this.ownership.shown, keys);
   }
 
-  async findOne(sql: Sql, key: RowKey): Promise<Row | undefined> {
+  async findOne(sql: Sql, key: RecordKey): Promise<Row | undefined> {
     return (await this.find(sql, [key])).get(keyText(key));
   }
 

@@ -1,4 +1,4 @@
-import { bodyProblem, isRecordKind, type SyncRecord } from '@lotto/core/records';
+import { bodyProblem, isRecordKind, keyText, type RecordKey, type SyncRecord } from '@lotto/core/records';
 import type { Sql } from '../database/database';
 
 /** The owner of rows made while signed out. */
@@ -9,15 +9,9 @@ export interface Row extends SyncRecord {
   understood: boolean;
 }
 
-export type RowKey = Pick<SyncRecord, 'kind' | 'id'>;
-
 interface StoredRow extends Omit<Row, 'body' | 'deleted' | 'understood'> {
   body: string | null;
   understood: number;
-}
-
-export function keyText({ kind, id }: RowKey): string {
-  return `${kind}/${id}`;
 }
 
 export function isUnderstood({ kind, body }: SyncRecord): boolean {
@@ -44,13 +38,15 @@ export async function selectRows<Extra = unknown>(
   }));
 }
 
+export const KEY_IN_LIST = '(kind, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))';
+
+export function keyList(keys: RecordKey[]): string {
+  return JSON.stringify(keys.map(({ kind, id }) => [kind, id]));
+}
+
 /** The rows with these keys that belong to `owner` or to nobody, by `keyText`. */
-export async function findRows(sql: Sql, owner: string, keys: RowKey[]): Promise<Map<string, Row>> {
-  const rows = await selectRows(
-    sql,
-    `WHERE (kind, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?)) AND owner IN ('', ?)`,
-    [JSON.stringify(keys.map(({ kind, id }) => [kind, id])), owner],
-  );
+export async function findRows(sql: Sql, owner: string, keys: RecordKey[]): Promise<Map<string, Row>> {
+  const rows = await selectRows(sql, `WHERE ${KEY_IN_LIST} AND owner IN ('', ?)`, [keyList(keys), owner]);
   return new Map(rows.map((row) => [keyText(row), row]));
 }
 
