@@ -1,6 +1,7 @@
 import type { Day, Draw, GameCode, JackpotNotice } from '../model/index.ts';
 import type { SliceSummary } from './slices.ts';
 
+export * from './notice-schema.ts';
 export * from './slices.ts';
 
 /** The reply to `GET /v1/draws?cursor=…`. */
