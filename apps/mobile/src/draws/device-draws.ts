@@ -1,4 +1,5 @@
-import type { Day, Draw, DrawKey, DrawLookup, GameCode } from '@lotto/core';
+import type { Day, Draw, DrawKey, DrawLookup, GameCode, MainGameCode } from '@lotto/core';
+import type { HistoryIndex } from '@lotto/core/history';
 import { type Database, getData } from '@/data';
 import { bundledManifest, readBundledFile } from './bundled-files';
 import { type Coverage, type DrawChangeList, DrawStore } from './draw-store';
@@ -33,6 +34,16 @@ export const loadGameDraws = (gameCode: GameCode, span: Partial<Span> = {}): Pro
 
 export const loadLatestDraws = (gameCode: GameCode, count: number, until?: Day): Promise<Draw[]> =>
   getDrawStore().latest(gameCode, count, until);
+
+/** The snapshot's search index, and the draws to lay over it. */
+export async function loadHistory(gameCode: MainGameCode): Promise<{ index?: HistoryIndex; newer: Draw[] }> {
+  const store = getDrawStore();
+  const [index, newer] = await Promise.all([
+    store.snapshot.historyIndex(gameCode),
+    store.sinceSnapshot(gameCode),
+  ]);
+  return { index, newer };
+}
 
 export const loadCoverage = (): Promise<Coverage> => getDrawStore().coverage();
 

@@ -71,11 +71,9 @@ export class DrawStore {
   async coverage(): Promise<Coverage> {
     const coverage: Coverage = { ...this.snapshot.manifest.coverage };
     for (const { gameCode, from, to } of await tables.pulledSpans(this.db)) {
-      const bundled = coverage[gameCode] ?? { from, to };
-      coverage[gameCode] = {
-        from: from < bundled.from ? from : bundled.from,
-        to: to > bundled.to ? to : bundled.to,
-      };
+      const bundled = coverage[gameCode];
+      const days = [from, to, ...(bundled ? [bundled.from, bundled.to] : [])].sort();
+      coverage[gameCode] = { from: days[0] ?? from, to: days.at(-1) ?? to };
     }
     return coverage;
   }

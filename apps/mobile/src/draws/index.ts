@@ -3,6 +3,7 @@ export {
   loadCoverage,
   loadDraws,
   loadGameDraws,
+  loadHistory,
   loadLatestDraws,
   loadTypedDraw,
   onDrawsChanged,

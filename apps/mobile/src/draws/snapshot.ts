@@ -1,4 +1,4 @@
-import type { Day, Draw, GameCode } from '@lotto/core';
+import type { Day, Draw, GameCode, MainGameCode } from '@lotto/core';
 import {
   type Slice,
   type SliceSummary,
@@ -6,6 +6,7 @@ import {
   sliceId,
   sliceSpan,
 } from '@lotto/core/draw-feed';
+import type { HistoryIndex } from '@lotto/core/history';
 
 export interface Span {
   from: Day;
@@ -37,7 +38,12 @@ export class Snapshot {
     );
   }
 
-  slicesIn(gameCode: GameCode, span: Span): SliceSummary[] {
+  /** Undefined for a game of which the snapshot has nothing. */
+  async historyIndex(gameCode: MainGameCode): Promise<HistoryIndex | undefined> {
+    return this.manifest.coverage[gameCode] && JSON.parse(await this.readFile(`${gameCode}-history.jsonl`));
+  }
+
+  private slicesIn(gameCode: GameCode, span: Span): SliceSummary[] {
     const covered = this.manifest.coverage[gameCode];
     if (!covered || !overlap(covered, span)) return [];
     return this.manifest.slices.filter(

@@ -1,8 +1,9 @@
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { type Draw, GAME_CODES } from '@lotto/core';
+import { type Draw, GAME_CODES, isMainGameCode } from '@lotto/core';
 import { groupBySlice, type SnapshotManifest, sliceId } from '@lotto/core/draw-feed';
+import { buildHistoryIndex } from '@lotto/core/history';
 import writeFileAtomic from 'write-file-atomic';
 import {
   digestOf,
@@ -16,7 +17,7 @@ import {
 
 const MANIFEST_FILE = 'manifest.json';
 
-/** Writes the app's snapshot into `outDir`, which it owns: one file for each slice, and a manifest. */
+/** Writes the app's snapshot into `outDir`, which it owns: slices, history indexes and a manifest. */
 export async function buildSnapshot(
   folders: ResultFolders,
   outDir: string,
@@ -32,6 +33,9 @@ export async function buildSnapshot(
     const [first, last] = [draws[0], draws.at(-1)];
     if (!first || !last) continue;
     coverage[gameCode] = { from: first.date, to: last.date, draws: draws.length };
+    if (isMainGameCode(gameCode)) {
+      files.set(`${gameCode}-history.jsonl`, Buffer.from(JSON.stringify(buildHistoryIndex(gameCode, draws))));
+    }
     for (const { slice, items } of groupBySlice(draws)) {
       slices.push({ ...slice, digest: sliceDigest(items.map(drawDigest)) });
       files.set(`${sliceId(slice)}.jsonl`, Buffer.from(toJsonLines(items)));
