@@ -9,12 +9,12 @@ import { guardRoutes } from './http/access.ts';
 import { sendError } from './http/errors.ts';
 import { BODY_LIMIT_BYTES, limitRequests } from './http/limits.ts';
 import { useJoiSchemas } from './http/openapi.ts';
-import { HTTP_SETTINGS, type HttpSettings, splitList } from './http/settings.ts';
+import { HTTP_SETTINGS, type HttpSettings } from './http/settings.ts';
 import { serveWebApp } from './http/web-app.ts';
 import { Jobs } from './jobs.ts';
 import { type LogDestination, loggerOptions } from './logging.ts';
 import { createSessionStore } from './sessions/store.ts';
-import { type Environment, loadSettings, readSettings } from './settings.ts';
+import { type Environment, loadSettings, readSettings, splitList } from './settings.ts';
 import { REAL_VENDORS, type Vendors } from './vendors.ts';
 
 export interface ServerOptions {

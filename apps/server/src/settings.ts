@@ -1,3 +1,4 @@
+import { createPrivateKey } from 'node:crypto';
 import Joi from 'joi';
 import { DEFAULT_DATA_DIR, DEFAULT_WEB_DIR } from './paths.ts';
 
@@ -18,6 +19,17 @@ export interface Settings {
 /** An on/off setting, off unless set. */
 export const flag = Joi.boolean().truthy('1', 'yes', 'on').falsy('0', 'no', 'off').default(false);
 
+export function splitList(list: string | undefined): string[] {
+  return list?.split(/[\s,]+/).filter(Boolean) ?? [];
+}
+
+/** A private key in PEM form. Many hosts can only store its line breaks as `\n`. */
+export const privateKey = Joi.string().custom((text: string) => {
+  const pem = text.replaceAll('\\n', '\n');
+  createPrivateKey(pem);
+  return pem;
+});
+
 const SETTINGS = Joi.object<Settings>({
   PORT: Joi.number().port().default(3000),
   HOST: Joi.string().hostname().default('127.0.0.1'),
@@ -32,6 +44,9 @@ const SETTINGS = Joi.object<Settings>({
 
 // joi's own wording repeats the value, which may be a secret.
 const MESSAGES = {
+  'any.custom': '{{#label}} could not be read',
+  'object.and': '{{#missingWithLabels}} must be set together with {{#presentWithLabels}}',
+  'object.with': '{{#mainWithLabel}} needs {{#peerWithLabel}}',
   'string.pattern.base': '{{#label}} is not in the expected form',
   'string.pattern.name': '{{#label}} must look like {{#name}}',
 };
@@ -45,7 +60,7 @@ export function readSettings<T>(env: Environment, schema: Joi.ObjectSchema<T>): 
     abortEarly: false,
     stripUnknown: true,
     messages: MESSAGES,
-    errors: { wrap: { label: false } },
+    errors: { wrap: { label: false, array: false } },
   });
   if (error) throw new Error(`Check the settings: ${error.message}.`);
   return value;

@@ -8,6 +8,9 @@ export type Vendor = (typeof VENDOR_NAMES)[number];
 export interface Vendors {
   appleId: string;
   appStoreApi: { Production: string; Sandbox: string };
+  /** Whether Apple is asked if a certificate has been revoked. */
+  appleRevocationChecks: boolean;
+  googleAuthorize: string;
   googleKeys: string;
   googleToken: string;
   googlePlayApi: string;
@@ -19,7 +22,14 @@ export const REAL_VENDORS: Vendors = {
     Production: 'https://api.storekit.apple.com',
     Sandbox: 'https://api.storekit-sandbox.apple.com',
   },
+  appleRevocationChecks: true,
+  googleAuthorize: 'https://accounts.google.com/o/oauth2/v2/auth',
   googleKeys: 'https://www.googleapis.com/oauth2/v3/certs',
   googleToken: 'https://oauth2.googleapis.com/token',
   googlePlayApi: 'https://androidpublisher.googleapis.com',
 };
+
+/** `OFFLINE=1` turns off everything that would call the real Apple or Google. */
+export function canReach(vendors: Vendors, offline: boolean): boolean {
+  return !offline || vendors !== REAL_VENDORS;
+}

@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { splitList } from '../settings.ts';
 
 export interface HttpSettings {
   /** Addresses or ranges of the proxies whose `X-Forwarded-For` is believed, separated by commas. */
@@ -9,11 +10,7 @@ export interface HttpSettings {
 
 const PROXY = Joi.alternatives(Joi.string().ip(), Joi.valid('loopback', 'linklocal', 'uniquelocal'));
 
-export function splitList(list: string | undefined): string[] {
-  return list?.split(/[\s,]+/).filter(Boolean) ?? [];
-}
-
-export function listOf(item: Joi.Schema, expected: string): Joi.StringSchema {
+function listOf(item: Joi.Schema, expected: string): Joi.StringSchema {
   return Joi.string().custom((list: string, helpers) =>
     splitList(list).some((entry) => item.validate(entry).error)
       ? helpers.message({ custom: `{{#label}} must list ${expected}` })

@@ -1,16 +1,10 @@
+import { givesPremium, type PremiumStatus } from '@lotto/core/premium';
 import { desc, eq } from 'drizzle-orm';
 import type { Context } from '../context.ts';
-import type { Vendor } from '../vendors.ts';
-import { type SubscriptionState, subscriptions } from './schema.ts';
-
-export interface PremiumStatus {
-  premium: boolean;
-  subscription: { store: Vendor; state: SubscriptionState; expiresAt: Date; renews: boolean } | null;
-}
+import { subscriptions } from './schema.ts';
 
 type Needs = Pick<Context, 'db' | 'clock'>;
 
-/** The subscription that gives Premium, or else the player's latest. */
 export async function premiumStatus({ db, clock }: Needs, userId: string): Promise<PremiumStatus> {
   const { store, state, expiresAt, renews } = subscriptions;
   const owned = await db
@@ -18,7 +12,7 @@ export async function premiumStatus({ db, clock }: Needs, userId: string): Promi
     .from(subscriptions)
     .where(eq(subscriptions.userId, userId))
     .orderBy(desc(expiresAt));
-  const paid = owned.find((row) => ['active', 'grace'].includes(row.state) && row.expiresAt > clock.now());
+  const paid = owned.find((subscription) => givesPremium(subscription, clock.now()));
   return { premium: paid !== undefined, subscription: paid ?? owned[0] ?? null };
 }
 

@@ -1,9 +1,7 @@
+import type { SubscriptionState } from '@lotto/core/premium';
 import { boolean, index, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/schema.ts';
 import type { Vendor } from '../vendors.ts';
-
-export const SUBSCRIPTION_STATES = ['active', 'grace', 'pending', 'onHold', 'ended', 'replaced'] as const;
-export type SubscriptionState = (typeof SUBSCRIPTION_STATES)[number];
 
 /** One row for each purchase, so that a purchase can serve only one account. */
 export const subscriptions = pgTable(

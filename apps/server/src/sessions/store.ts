@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { eq, lte, sql } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
 import { type Clock, DAY_MS } from '../clock.ts';
 import type { Database } from '../database/index.ts';
 import { sessions } from './schema.ts';
@@ -8,7 +8,6 @@ import { sessions } from './schema.ts';
 export const SESSION_LIFE_MS = 180 * DAY_MS;
 
 export interface Session {
-  /** Stays the same when an anonymous session signs in. */
   id: string;
   userId: string | null;
 }
@@ -16,13 +15,14 @@ export interface Session {
 export interface SessionStore {
   create(userId?: string): Promise<{ id: string; token: string }>;
   verify(token: string): Promise<Session | null>;
-  /** Gives the session to a player under a new token, so that the anonymous one stops working. */
-  signIn(id: string, userId: string): Promise<string>;
+  issueNonce(id: string): Promise<string>;
+  /** True once, and only for the session that the nonce was issued to. */
+  spendNonce(id: string, nonce: string): Promise<boolean>;
   revoke(id: string): Promise<void>;
   purgeExpired(): Promise<void>;
 }
 
-export const randomToken = (): string => randomBytes(32).toString('base64url');
+const randomToken = (): string => randomBytes(32).toString('base64url');
 
 // Tokens are 256 random bits, so a fast hash is enough.
 const hash = (token: string): string => createHash('sha256').update(token).digest('base64url');
@@ -53,13 +53,18 @@ export function createSessionStore(db: Database, clock: Clock): SessionStore {
       }
       return { id: found.id, userId: found.userId };
     },
-    async signIn(id, userId) {
-      const token = randomToken();
-      await db
+    async issueNonce(id) {
+      const nonce = randomToken();
+      await db.update(sessions).set({ nonce }).where(eq(sessions.id, id));
+      return nonce;
+    },
+    async spendNonce(id, nonce) {
+      const spent = await db
         .update(sessions)
-        .set({ userId, tokenHash: hash(token), expiresAt: nextExpiry() })
-        .where(eq(sessions.id, id));
-      return token;
+        .set({ nonce: null })
+        .where(and(eq(sessions.id, id), eq(sessions.nonce, nonce)))
+        .returning({ id: sessions.id });
+      return spent.length > 0;
     },
     async revoke(id) {
       await db.delete(sessions).where(eq(sessions.id, id));
