@@ -32,8 +32,13 @@ export function createAppleGrants({ vendors, clock, log }: Context, settings: Ap
   return {
     async redeem(clientId, code, redirectUri) {
       try {
-        const fields = { grant_type: 'authorization_code', code, ...(redirectUri && { redirect_uri: redirectUri }) };
-        return (await (await post('token', clientId, fields)).json<{ refresh_token?: string }>()).refresh_token;
+        const fields = {
+          grant_type: 'authorization_code',
+          code,
+          ...(redirectUri && { redirect_uri: redirectUri }),
+        };
+        return (await (await post('token', clientId, fields)).json<{ refresh_token?: string }>())
+          .refresh_token;
       } catch (err) {
         log.warn({ err }, 'Apple gave no refresh token');
         return undefined;

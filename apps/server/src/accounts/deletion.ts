@@ -7,7 +7,9 @@ import type { AppleGrants } from './apple-grants.ts';
 import { users } from './schema.ts';
 
 async function revokeAll(grants: AppleGrants | undefined, tokens: Record<string, string>): Promise<boolean> {
-  const revoked = await Promise.all(Object.entries(tokens).map(([client, token]) => grants?.revoke(client, token)));
+  const revoked = await Promise.all(
+    Object.entries(tokens).map(([client, token]) => grants?.revoke(client, token)),
+  );
   return revoked.length > 0 && revoked.every(Boolean);
 }
 

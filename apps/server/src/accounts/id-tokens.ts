@@ -21,7 +21,9 @@ export function createIdTokenVerifier(
   audience: string[],
 ): IdTokenVerifier {
   const [keysUrl, issuer] =
-    vendor === 'apple' ? [`${vendors.appleId}/auth/keys`, APPLE_ISSUER] : [vendors.googleKeys, GOOGLE_ISSUERS];
+    vendor === 'apple'
+      ? [`${vendors.appleId}/auth/keys`, APPLE_ISSUER]
+      : [vendors.googleKeys, GOOGLE_ISSUERS];
   const keys = createRemoteJWKSet(new URL(keysUrl));
   return async (token) => {
     try {

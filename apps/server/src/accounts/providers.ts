@@ -16,7 +16,8 @@ export interface Provider {
 
 export type Providers = Partial<Record<Vendor, Provider>>;
 
-const withQuery = (url: string, query: Record<string, string>): string => `${url}?${new URLSearchParams(query)}`;
+const withQuery = (url: string, query: Record<string, string>): string =>
+  `${url}?${new URLSearchParams(query)}`;
 
 /** The providers that the settings turn on. Neither is asked for a name or an email address. */
 export function configureProviders(context: Context): Providers {

@@ -15,7 +15,9 @@ interface Credential {
   redirectUri?: string;
 }
 
-const providerName = Joi.string().valid(...VENDOR_NAMES).required();
+const providerName = Joi.string()
+  .valid(...VENDOR_NAMES)
+  .required();
 
 const CREDENTIAL = Joi.object<Credential>({
   provider: providerName,
@@ -29,7 +31,8 @@ export function addSignInRoutes(app: FastifyInstance, { db, clock }: Context, pr
 
   function configured(name: Vendor): Provider {
     const provider = providers[name];
-    if (!provider) throw new ApiError(400, 'providerOff', `Sign-in with ${name} is not set up on this server.`);
+    if (!provider)
+      throw new ApiError(400, 'providerOff', `Sign-in with ${name} is not set up on this server.`);
     return provider;
   }
 
@@ -69,7 +72,9 @@ export function addSignInRoutes(app: FastifyInstance, { db, clock }: Context, pr
       schema: {
         summary: "Trade Apple's or Google's identity token for a signed-in session",
         body: CREDENTIAL,
-        response: { 200: Joi.object({ id: Joi.string().uuid(), provider: providerName, token: Joi.string() }) },
+        response: {
+          200: Joi.object({ id: Joi.string().uuid(), provider: providerName, token: Joi.string() }),
+        },
       },
     },
     async (request) => {
@@ -84,7 +89,11 @@ export function addSignInRoutes(app: FastifyInstance, { db, clock }: Context, pr
 
       const clientId = String(claims.aud);
       const grant = authorizationCode && (await grants?.redeem(clientId, authorizationCode, redirectUri));
-      const id = await findOrCreateUser({ provider, subject: claims.sub, appleGrants: grant ? { [clientId]: grant } : {} });
+      const id = await findOrCreateUser({
+        provider,
+        subject: claims.sub,
+        appleGrants: grant ? { [clientId]: grant } : {},
+      });
       return { id, provider, token: (await sessions.create(id)).token };
     },
   );

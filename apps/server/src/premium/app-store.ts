@@ -26,16 +26,36 @@ interface Side {
 }
 
 // Never Xcode or LocalTesting: for those the library checks no signature.
-function connect({ vendors }: Context, settings: AppStoreSettings, environment: Environment.PRODUCTION | Environment.SANDBOX): Side {
+function connect(
+  { vendors }: Context,
+  settings: AppStoreSettings,
+  environment: Environment.PRODUCTION | Environment.SANDBOX,
+): Side {
   const { APPLE_BUNDLE_ID: bundleId } = settings;
   /** The library's own request has a fixed host and no time limit. */
   class Client extends AppStoreServerAPIClient {
     protected override makeFetchRequest: FetchRequest = (path, query, method, _body, headers) =>
-      fetch(`${vendors.appStoreApi[environment]}${path}?${query}`, { method, headers, signal: AbortSignal.timeout(10_000) }) as unknown as ReturnType<FetchRequest>;
+      fetch(`${vendors.appStoreApi[environment]}${path}?${query}`, {
+        method,
+        headers,
+        signal: AbortSignal.timeout(10_000),
+      }) as unknown as ReturnType<FetchRequest>;
   }
   return {
-    verifier: new SignedDataVerifier(settings.APP_STORE_ROOT_CERTIFICATES, vendors.appleRevocationChecks, environment, bundleId, settings.APP_STORE_APP_ID),
-    client: new Client(settings.APP_STORE_PRIVATE_KEY, settings.APP_STORE_KEY_ID, settings.APP_STORE_ISSUER_ID, bundleId, environment),
+    verifier: new SignedDataVerifier(
+      settings.APP_STORE_ROOT_CERTIFICATES,
+      vendors.appleRevocationChecks,
+      environment,
+      bundleId,
+      settings.APP_STORE_APP_ID,
+    ),
+    client: new Client(
+      settings.APP_STORE_PRIVATE_KEY,
+      settings.APP_STORE_KEY_ID,
+      settings.APP_STORE_ISSUER_ID,
+      bundleId,
+      environment,
+    ),
   };
 }
 
@@ -59,7 +79,10 @@ export function createAppStore(context: Context, settings: AppStoreSettings): St
   async function readReceipt(signed: string): Promise<PurchaseKey | undefined> {
     const transaction = await verified((verifier) => verifier.verifyAndDecodeTransaction(signed));
     if (!transaction?.originalTransactionId || !isPremiumProduct(transaction.productId)) return undefined;
-    return { purchaseId: transaction.originalTransactionId, sandbox: transaction.environment === Environment.SANDBOX };
+    return {
+      purchaseId: transaction.originalTransactionId,
+      sandbox: transaction.environment === Environment.SANDBOX,
+    };
   }
 
   async function lookUp(key: PurchaseKey): Promise<Purchase | undefined> {
@@ -81,7 +104,9 @@ export function createAppStore(context: Context, settings: AppStoreSettings): St
       ...key,
       store: 'apple',
       state,
-      expiresAt: new Date((state === 'grace' ? renewal.gracePeriodExpiresDate : transaction.expiresDate) ?? 0),
+      expiresAt: new Date(
+        (state === 'grace' ? renewal.gracePeriodExpiresDate : transaction.expiresDate) ?? 0,
+      ),
       renews: renewal.autoRenewStatus === 1,
       buyerId: transaction.appAccountToken,
     };

@@ -10,7 +10,9 @@ import { logStoreFailure, recheckSubscriptions, refreshPurchase } from './refres
 import { APP_STORE_SETTINGS, PLAY_SETTINGS } from './settings.ts';
 import { type Store, storeUnavailable } from './store.ts';
 
-const storeName = Joi.string().valid(...VENDOR_NAMES).required();
+const storeName = Joi.string()
+  .valid(...VENDOR_NAMES)
+  .required();
 
 const STATUS = Joi.object({
   premium: Joi.boolean().required(),
@@ -24,7 +26,9 @@ const STATUS = Joi.object({
 
 const NOTIFICATIONS: Record<Vendor, Joi.Schema> = {
   apple: Joi.object({ signedPayload: Joi.string().required() }).unknown(),
-  google: Joi.object({ message: Joi.object({ data: Joi.string().required() }).unknown().required() }).unknown(),
+  google: Joi.object({
+    message: Joi.object({ data: Joi.string().required() }).unknown().required(),
+  }).unknown(),
 };
 
 /** A store's library is loaded only when the settings turn that store on. */
@@ -49,7 +53,8 @@ export async function premium(app: FastifyInstance, context: Context): Promise<v
   /** Any failure becomes a 503, after which the app and the stores both try again. */
   async function withStore<T>(vendor: Vendor, work: (store: Store) => Promise<T>): Promise<T> {
     const store = stores.get(vendor);
-    if (!store) throw new ApiError(400, 'storeOff', `Purchases from ${vendor} are not set up on this server.`);
+    if (!store)
+      throw new ApiError(400, 'storeOff', `Purchases from ${vendor} are not set up on this server.`);
     return work(store).catch((error: unknown) => {
       if (error instanceof ApiError) throw error;
       logStoreFailure(context.log, vendor, error);
@@ -59,7 +64,10 @@ export async function premium(app: FastifyInstance, context: Context): Promise<v
 
   app.get(
     '/v1/premium',
-    { config: { access: 'user' }, schema: { summary: 'Whether the player has Premium', response: { 200: STATUS } } },
+    {
+      config: { access: 'user' },
+      schema: { summary: 'Whether the player has Premium', response: { 200: STATUS } },
+    },
     (request) => premiumStatus(context, userIdOf(request)),
   );
 
@@ -79,8 +87,10 @@ export async function premium(app: FastifyInstance, context: Context): Promise<v
         const key = await store.readReceipt(request.body.receipt);
         return key && refreshPurchase(context, store, key, userId);
       });
-      if (!found) throw new ApiError(400, 'invalidReceipt', 'The store does not know this as a purchase of Premium.');
-      if (found.owner !== userId) throw new ApiError(409, 'purchaseInUse', 'This purchase serves another account.');
+      if (!found)
+        throw new ApiError(400, 'invalidReceipt', 'The store does not know this as a purchase of Premium.');
+      if (found.owner !== userId)
+        throw new ApiError(409, 'purchaseInUse', 'This purchase serves another account.');
       return premiumStatus(context, userId);
     },
   );
@@ -88,7 +98,10 @@ export async function premium(app: FastifyInstance, context: Context): Promise<v
   for (const vendor of VENDOR_NAMES) {
     app.post(
       `/v1/premium/notifications/${vendor}`,
-      { config: { access: 'public' }, schema: { summary: "Receive the store's signed notifications", body: NOTIFICATIONS[vendor] } },
+      {
+        config: { access: 'public' },
+        schema: { summary: "Receive the store's signed notifications", body: NOTIFICATIONS[vendor] },
+      },
       (request) =>
         withStore(vendor, async (store) => {
           const key = await store.readNotification(request);
@@ -98,7 +111,11 @@ export async function premium(app: FastifyInstance, context: Context): Promise<v
     );
   }
 
-  await context.jobs.define('recheck-subscriptions', { cron: '*/10 * * * *', policy: 'stately' }, async () => {
-    for (const [vendor, store] of stores) await recheckSubscriptions(context, vendor, store);
-  });
+  await context.jobs.define(
+    'recheck-subscriptions',
+    { cron: '*/10 * * * *', policy: 'stately' },
+    async () => {
+      for (const [vendor, store] of stores) await recheckSubscriptions(context, vendor, store);
+    },
+  );
 }

@@ -15,7 +15,10 @@ export function isPurchase(store: Vendor, purchaseId: string): SQL | undefined {
 
 async function ownerOf(db: Database, store: Vendor, purchaseId?: string): Promise<string | undefined> {
   if (!purchaseId) return undefined;
-  const [row] = await db.select({ userId: subscriptions.userId }).from(subscriptions).where(isPurchase(store, purchaseId));
+  const [row] = await db
+    .select({ userId: subscriptions.userId })
+    .from(subscriptions)
+    .where(isPurchase(store, purchaseId));
   return row?.userId;
 }
 
@@ -30,11 +33,17 @@ async function livingUser(db: Database, id: string | undefined): Promise<string 
  * Stores a purchase and gives its owner: the account that it was bought for, or if there is none
  * (any longer), the first to present it. A purchase that nobody owns is not stored.
  */
-export function recordPurchase(db: Database, purchase: Purchase, checkedAt: Date, presentedBy?: string): Promise<string | undefined> {
+export function recordPurchase(
+  db: Database,
+  purchase: Purchase,
+  checkedAt: Date,
+  presentedBy?: string,
+): Promise<string | undefined> {
   const { store, purchaseId, state, expiresAt, renews, sandbox, replaces } = purchase;
   return db.transaction(async (tx) => {
     const buyer = await livingUser(tx, purchase.buyerId);
-    const userId = buyer ?? (await ownerOf(tx, store, purchaseId)) ?? (await ownerOf(tx, store, replaces)) ?? presentedBy;
+    const userId =
+      buyer ?? (await ownerOf(tx, store, purchaseId)) ?? (await ownerOf(tx, store, replaces)) ?? presentedBy;
     if (!userId) return undefined;
 
     const present = { state, expiresAt, renews, sandbox, checkedAt };

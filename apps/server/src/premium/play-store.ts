@@ -42,7 +42,9 @@ interface PlayNotification {
 }
 
 // A token goes into a URL's path, where one made of dots would name another resource.
-const PURCHASE_TOKEN = Joi.string().pattern(/^[\w-][\w.-]*$/).required();
+const PURCHASE_TOKEN = Joi.string()
+  .pattern(/^[\w-][\w.-]*$/)
+  .required();
 
 function keyOf(token: string | undefined): PurchaseKey | undefined {
   const { error, value } = PURCHASE_TOKEN.validate(token);
@@ -60,7 +62,8 @@ export function createPlayStore(context: Context, settings: PlaySettings): Store
     transporterOptions: {
       timeout: 10_000,
       // The library's token address is fixed.
-      fetchImplementation: (url, init) => fetch(String(url).replace(REAL_VENDORS.googleToken, vendors.googleToken), init),
+      fetchImplementation: (url, init) =>
+        fetch(String(url).replace(REAL_VENDORS.googleToken, vendors.googleToken), init),
     },
   });
 
@@ -75,7 +78,8 @@ export function createPlayStore(context: Context, settings: PlaySettings): Store
 
     const state = STATES[data.subscriptionState] ?? 'ended';
     const paid = !data.subscriptionState.includes('PENDING');
-    const buyer = data.externalAccountIdentifiers ?? data.outOfAppPurchaseContext?.expiredExternalAccountIdentifiers;
+    const buyer =
+      data.externalAccountIdentifiers ?? data.outOfAppPurchaseContext?.expiredExternalAccountIdentifiers;
     const acknowledge = async (): Promise<void> => {
       const url = `${purchases}/subscriptions/${item.productId}/tokens/${purchaseId}:acknowledge`;
       await google.request({ url, method: 'POST', data: {} });
@@ -89,7 +93,8 @@ export function createPlayStore(context: Context, settings: PlaySettings): Store
       renews: item.autoRenewingPlan?.autoRenewEnabled ?? false,
       buyerId: buyer?.obfuscatedExternalAccountId,
       replaces: paid ? data.linkedPurchaseToken : undefined,
-      ...(state === 'active' && data.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING' && { acknowledge }),
+      ...(state === 'active' &&
+        data.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING' && { acknowledge }),
     };
   }
 
@@ -99,7 +104,8 @@ export function createPlayStore(context: Context, settings: PlaySettings): Store
     async readNotification(request) {
       // Any Google customer can get a token for our audience, so the sender is checked too.
       const sender = await verifyPush(bearerToken(request) ?? '');
-      if (sender?.email !== settings.PLAY_PUSH_ACCOUNT || sender.email_verified !== true) throw forgedNotification();
+      if (sender?.email !== settings.PLAY_PUSH_ACCOUNT || sender.email_verified !== true)
+        throw forgedNotification();
       const { message } = request.body as { message: { data: string } };
       const news: PlayNotification = JSON.parse(Buffer.from(message.data, 'base64').toString());
       if (news.packageName !== settings.PLAY_PACKAGE_NAME) return undefined;

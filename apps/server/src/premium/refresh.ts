@@ -9,7 +9,12 @@ import type { PurchaseKey, Store } from './store.ts';
 const RECHECKS_PER_RUN = 2000;
 
 /** Asks the store about a purchase and stores the answer. Undefined when the store does not know it. */
-export async function refreshPurchase({ db, clock }: Context, store: Store, key: PurchaseKey, presentedBy?: string): Promise<{ owner?: string } | undefined> {
+export async function refreshPurchase(
+  { db, clock }: Context,
+  store: Store,
+  key: PurchaseKey,
+  presentedBy?: string,
+): Promise<{ owner?: string } | undefined> {
   const askedAt = clock.now();
   const purchase = await store.lookUp(key);
   if (!purchase) return undefined;
@@ -31,7 +36,10 @@ export async function recheckSubscriptions(context: Context, vendor: Vendor, sto
       and(
         eq(subscriptions.store, vendor),
         inArray(state, ['active', 'grace', 'pending', 'onHold']),
-        or(checkedBefore(DAY_MS), and(inArray(state, ['active', 'grace']), lte(expiresAt, now), checkedBefore(MINUTE_MS))),
+        or(
+          checkedBefore(DAY_MS),
+          and(inArray(state, ['active', 'grace']), lte(expiresAt, now), checkedBefore(MINUTE_MS)),
+        ),
       ),
     )
     .orderBy(asc(checkedAt))
@@ -40,7 +48,10 @@ export async function recheckSubscriptions(context: Context, vendor: Vendor, sto
   for (const key of due) {
     try {
       if (await refreshPurchase(context, store, key)) continue;
-      await db.update(subscriptions).set({ state: 'ended', checkedAt: now }).where(isPurchase(vendor, key.purchaseId));
+      await db
+        .update(subscriptions)
+        .set({ state: 'ended', checkedAt: now })
+        .where(isPurchase(vendor, key.purchaseId));
     } catch (error) {
       logStoreFailure(log, vendor, error);
     }
@@ -49,6 +60,10 @@ export async function recheckSubscriptions(context: Context, vendor: Vendor, sto
 
 /** Only the status is logged: the libraries' messages can quote a purchase token. */
 export function logStoreFailure(log: Context['log'], vendor: Vendor, error: unknown): void {
-  const { name, status, httpStatusCode } = error as { name?: string; status?: number; httpStatusCode?: number };
+  const { name, status, httpStatusCode } = error as {
+    name?: string;
+    status?: number;
+    httpStatusCode?: number;
+  };
   log.warn({ vendor, type: name, status: httpStatusCode ?? status }, 'A purchase could not be checked');
 }
