@@ -2,7 +2,7 @@ CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"provider" text NOT NULL,
 	"subject" text NOT NULL,
-	"apple_refresh_token" text,
+	"apple_grants" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "users_provider_subject_unique" UNIQUE("provider","subject")
 );
