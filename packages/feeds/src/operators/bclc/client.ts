@@ -1,0 +1,24 @@
+import type { MainGameCode } from '@lotto/core';
+import type { Operator } from '../operator.ts';
+
+export const GAME_KEYS: Partial<Record<MainGameCode, string>> = {
+  L649: 'six49',
+  BC49: 'bc49',
+  LMAX: 'lmax',
+  DGRAND: 'dgrd',
+};
+
+export const BCLC: Operator = {
+  name: 'BCLC',
+  region: 'BC',
+  origin: 'https://www.playnow.com',
+  originSetting: 'BCLC_URL',
+  games: Object.keys(GAME_KEYS) as MainGameCode[],
+  deepHistory: ['BC49'],
+  downloads: ['649', 'LOTTOMAX', 'DailyGrand', '649GPs'].map(
+    (name) => `resources/documents/downloadable-numbers/${name}.zip`,
+  ),
+  jackpots: [['services2/lotto/jackpot/lmax', 'LMAX']],
+  fetchDraw: (get, game, date) =>
+    get(`services2/lotto/draw/${GAME_KEYS[game]}/${date}`, { game, nothingOn: [400] }),
+};
