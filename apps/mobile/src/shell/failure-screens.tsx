@@ -4,7 +4,7 @@ import { useCommonText } from '@/i18n';
 import { Button, EmptyState, Screen, ThemeProvider } from '@/ui';
 import { useText } from './strings';
 
-export type Failure = 'crash' | 'otherTab' | 'diskFull';
+export type Failure = 'crash' | 'openElsewhere' | 'diskFull' | 'newerDatabase';
 
 export function FailureScreen({ failure, onRetry }: { failure: Failure; onRetry: () => void }): ReactElement {
   const t = useText();

@@ -20,5 +20,6 @@ export type { Palette } from './theme/palettes';
 export { ThemeProvider, useTheme } from './theme/theme';
 export { COLUMN_WIDTH, fonts, radius, space, TOUCH_TARGET } from './theme/tokens';
 export { type Tone, toneColors } from './theme/tones';
+export { TicketArt } from './ticket-art';
 export { showToast, ToastHost } from './toast';
 export { Touchable } from './touchable';

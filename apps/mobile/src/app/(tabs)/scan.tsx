@@ -1,3 +1,1 @@
-export default function Route(): null {
-  return null;
-}
+export { ScannerScreen as default } from '@/features/scanner/scanner-screen';
