@@ -16,7 +16,9 @@ test('onboarding needs a region and the disclaimer, once', async ({ openApp }) =
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });
 
-test('a second browser tab says why it cannot open, and opens once the first is closed', async ({ openApp }) => {
+test('a second browser tab says why it cannot open, and opens once the first is closed', async ({
+  openApp,
+}) => {
   const first = await openApp();
   const second = await first.context().newPage();
   await second.goto('/');

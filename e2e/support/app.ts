@@ -14,8 +14,19 @@ export interface AppOptions extends BrowserContextOptions {
 }
 
 /** A fresh install on a phone-sized screen, in a browser profile of its own. */
-export async function installApp(browser: Browser, url: string, { path = '/', region = 'ON', time, textScale, ...options }: AppOptions = {}): Promise<Page> {
-  const context = await browser.newContext({ baseURL: url, viewport: { width: 390, height: 844 }, locale: 'en-CA', timezoneId: 'America/Toronto', permissions: ['camera'], ...options });
+export async function installApp(
+  browser: Browser,
+  url: string,
+  { path = '/', region = 'ON', time, textScale, ...options }: AppOptions = {},
+): Promise<Page> {
+  const context = await browser.newContext({
+    baseURL: url,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-CA',
+    timezoneId: 'America/Toronto',
+    permissions: ['camera'],
+    ...options,
+  });
   const page = await context.newPage();
   if (time) await page.clock.install({ time });
   if (textScale) {

@@ -79,7 +79,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       return page;
     });
     for (const [device, page] of pages.entries()) {
-      if (testInfo.status !== 'passed' && !page.isClosed()) await page.screenshot({ path: testInfo.outputPath(`device-${device}.png`) });
+      if (testInfo.status !== 'passed' && !page.isClosed())
+        await page.screenshot({ path: testInfo.outputPath(`device-${device}.png`) });
       await page.context().close();
     }
     expect(uncaught).toEqual([]);

@@ -30,11 +30,25 @@ export async function launchServer({ env, command }: ServerOptions = {}): Promis
   const drawsDir = join(home, 'draws');
   await mkdir(dataDir);
   await cp(join(ROOT, 'packages/feeds/starter'), drawsDir, { recursive: true });
-  const child = spawn(process.execPath, ['--import', 'tsx', ...(command ?? ['apps/server/src/cli/main.ts', 'serve'])], {
-    cwd: ROOT,
-    env: { ...process.env, OFFLINE: '1', PORT: '0', DATABASE_URL: '', ANTHROPIC_API_KEY: '', LOG_LEVEL: 'warn', DATA_DIR: dataDir, DRAWS_DIR: drawsDir, ...env },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
+  const child = spawn(
+    process.execPath,
+    ['--import', 'tsx', ...(command ?? ['apps/server/src/cli/main.ts', 'serve'])],
+    {
+      cwd: ROOT,
+      env: {
+        ...process.env,
+        OFFLINE: '1',
+        PORT: '0',
+        DATABASE_URL: '',
+        ANTHROPIC_API_KEY: '',
+        LOG_LEVEL: 'warn',
+        DATA_DIR: dataDir,
+        DRAWS_DIR: drawsDir,
+        ...env,
+      },
+      stdio: ['ignore', 'pipe', 'inherit'],
+    },
+  );
   const exited = once(child, 'exit');
   const url = await new Promise<string>((resolve, reject) => {
     let printed = '';
@@ -49,7 +63,8 @@ export async function launchServer({ env, command }: ServerOptions = {}): Promis
     url,
     dataDir,
     drawsDir,
-    publish: (name, rows) => writeFile(join(drawsDir, `${name}.jsonl`), rows.map((row) => `${JSON.stringify(row)}\n`).join('')),
+    publish: (name, rows) =>
+      writeFile(join(drawsDir, `${name}.jsonl`), rows.map((row) => `${JSON.stringify(row)}\n`).join('')),
     async stop() {
       child.kill('SIGKILL');
       await exited;

@@ -6,3 +6,5 @@ jest.mock(
 );
 // The stock mock lacks this hook.
 require('react-native-reanimated/mock').useReducedMotion = () => false;
+// The snapshot is listed by Metro, which jest does not run.
+jest.mock('@/draws/bundled-files');

@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
-import { onErase, useCapabilities } from '@/data';
+import { atoms, onErase, useCapabilities } from '@/data';
 import { showToast } from '@/ui';
 import { photoStore } from './photos/photo-store';
 import { restoreScans } from './queue/actions';
+import { secondReadingOfferedAtom } from './queue/read-photo';
 import { runQueue } from './queue/runner';
 import { useText } from './strings';
 
@@ -11,8 +12,8 @@ onErase(async () => {
 });
 
 export function ScannerShell(): null {
-  // The queue needs to know whether the server offers a second reading.
-  useCapabilities();
+  const secondReadingOffered = useCapabilities()?.outsideModel === true;
+  useEffect(() => atoms.set(secondReadingOfferedAtom, secondReadingOffered), [secondReadingOffered]);
   useEffect(() => {
     restoreScans().catch(() => showToast(useText.now('restoreFailed')));
     return runQueue();

@@ -1,12 +1,15 @@
 import type { Reading } from '@lotto/core';
+import { atom } from 'jotai';
 import { aiService } from '@/ai/service';
-import { ApiError, getCapabilities, preferences, StorageError } from '@/data';
+import { ApiError, atoms, preferences, StorageError } from '@/data';
 import { mayUseOutsideAi } from '@/features/consent';
 import { photoStore } from '../photos/photo-store';
 import { PhotoError } from '../photos/photo-store-type';
 import type { Setback } from './scan-job';
 
 const DEFAULT_PAUSE_MS = 5000;
+
+export const secondReadingOfferedAtom = atom(false);
 
 export async function readPhoto(photoId: string): Promise<Reading> {
   const image = await photoStore.bytes(photoId);
@@ -15,7 +18,7 @@ export async function readPhoto(photoId: string): Promise<Reading> {
   const reading = await aiService().readTicket(image, { region, allowOutsideModel: consent === 'yes' });
   // Consent is asked at the first moment when it would help.
   const wouldHelp =
-    reading.status === 'needsReview' && consent === 'unasked' && getCapabilities()?.outsideModel;
+    reading.status === 'needsReview' && consent === 'unasked' && atoms.get(secondReadingOfferedAtom);
   if (!wouldHelp || !(await mayUseOutsideAi())) return reading;
   return aiService()
     .readTicket(image, { region, allowOutsideModel: true })
