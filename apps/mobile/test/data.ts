@@ -1,16 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { atoms, onlineAtom, openData } from '@/data';
 import { openDatabaseAsync } from './expo-sqlite';
-
-export function memorySecrets() {
-  let stored = null;
-  return {
-    read: async () => stored,
-    write: async (value) => {
-      stored = value;
-    },
-  };
-}
+import { memorySecrets } from './secrets';
 
 /**
  * Opens the data layer on an empty database. With `fetch`, which is given a Request, the app has a

@@ -96,7 +96,7 @@ test('a refused or failed save leaves neither row nor outbox entry', async () =>
 test('a full disk is named, loses nothing, and clears once there is room', async () => {
   const kept = await tickets.save(ticket());
   const { db } = getData();
-  const large = { ...ticket(), draft: { lines: Array(900).fill([1, 2, 3, 4, 5, 6]) } };
+  const large = { ...ticket(), draft: { lines: Array(200).fill(Array(40).fill(10)) } };
   await db.exec('PRAGMA max_page_count = 1');
   await expect(tickets.save(large)).rejects.toMatchObject({ code: 'diskFull' });
   expect(await outbox()).toEqual([{ kind: 'ticket', id: kept }]);
