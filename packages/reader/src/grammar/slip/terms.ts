@@ -1,0 +1,75 @@
+import type { Day } from '@lotto/core';
+import type { PrintedDate } from '../rows/dates.ts';
+import { hasAny, type ScannedRow } from '../rows/scan-row.ts';
+import { type Found, preferring, vote } from './vote.ts';
+
+/** When the slip plays and what it cost. */
+export interface Terms {
+  /** Dates that nothing marks as a date of sale, of expiry or of an advert. */
+  dates: Found<PrintedDate>[];
+  soldOn?: Day;
+  drawCount?: Found<number>;
+  totalCents?: Found<number>;
+}
+
+const holdsDate = (row: ScannedRow): boolean => row.views.some((view) => view.dates.length > 0);
+const speaksOfDraws = (row: ScannedRow): boolean => hasAny(row.words, 'draw', 'tirage', 'from', 'through');
+
+function isDateOfSale(row: ScannedRow, above: ScannedRow | undefined): boolean {
+  if (hasAny(row.words, 'printed', 'sold')) return true;
+  if (speaksOfDraws(row)) return false;
+  if (row.views.some((view) => view.timeOfSale)) return true;
+  // A label with a time beside it is whole; one with nothing is finished by the row below.
+  const isBareLabel = above && !holdsDate(above) && !above.views.some((view) => view.timeOfSale);
+  return Boolean(isBareLabel && hasAny(above.labels, 'printed', 'sold'));
+}
+
+function isOtherDate(row: ScannedRow, above: ScannedRow | undefined): boolean {
+  if (hasAny(row.words, 'expiry', 'advert')) return true;
+  const followsSentence = above && !holdsDate(above) && hasAny(above.words, 'expiry', 'advert');
+  return Boolean(followsSentence && !speaksOfDraws(row));
+}
+
+function datesOf({ index, views }: ScannedRow): Found<PrintedDate>[] {
+  const lists = views.map((view) => view.dates).filter((dates) => dates.length > 0);
+  const longest = Math.max(0, ...lists.map((dates) => dates.length));
+  return Array.from({ length: longest }).flatMap((_, at) => {
+    const read = lists.filter((dates) => dates.length === longest).flatMap((dates) => dates[at] ?? []);
+    const sound = preferring(read, (date) => date.weekdayAgrees !== false);
+    const candidates = preferring(sound, (date) => date.days.length === 1).map((value) => ({
+      ...value,
+      value,
+    }));
+    return vote(index, candidates, (date) => date.days.join()) ?? [];
+  });
+}
+
+function totalOf(rows: ScannedRow[]): Found<number> | undefined {
+  const amounts = rows.flatMap((row) => {
+    const isLabelled = hasAny(row.words, 'total', 'prixDuBillet');
+    const views = row.views.filter((view) => isLabelled || !view.isProse);
+    const largest = views.map(({ amounts }) => [...amounts].sort((a, b) => b.value - a.value)[0]);
+    const isPrize =
+      hasAny(row.words, 'advert') || (!isLabelled && hasAny(row.words, 'goldBall', 'guaranteed'));
+    return isPrize ? [] : (vote(row.index, largest) ?? []);
+  });
+  // Any other amount is the price of a part.
+  return amounts.sort((a, b) => b.value - a.value)[0];
+}
+
+export function readTerms(rows: ScannedRow[]): Terms {
+  const terms: Terms = { dates: [], totalCents: totalOf(rows) };
+  for (const row of rows) {
+    const above = rows[row.index - 1];
+    const dates = datesOf(row);
+    if (isDateOfSale(row, above)) {
+      const [sale] = dates;
+      if (sale?.value.days.length === 1) terms.soldOn ??= sale.value.days[0];
+    } else if (!isOtherDate(row, above)) {
+      terms.dates.push(...dates);
+    }
+    const counts = row.views.map((view) => view.drawCount);
+    if (!row.words.has('advert')) terms.drawCount ??= vote(row.index, counts);
+  }
+  return terms;
+}
