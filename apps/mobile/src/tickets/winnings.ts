@@ -18,6 +18,11 @@ export function sumWinnings(parts: readonly Winnings[]): Winnings {
   };
 }
 
+/** Some amounts are known, and others are still to be confirmed. */
+export function isPartlyKnown({ amountPending, cashCents, freePlays, annuities }: Winnings): boolean {
+  return amountPending && cashCents + freePlays + annuities.length > 0;
+}
+
 function winningsOf({ value, atLeast }: Prize): Winnings {
   return {
     cashCents: value.kind === 'cash' || value.kind === 'dividedCash' ? value.cents : 0,
@@ -64,6 +69,6 @@ export function drawWins(check: TicketCheck, now: Date, isClaimed: (date: Day) =
 }
 
 /** Wins that can still be collected, soonest deadline first. */
-export function unclaimedWins({ wins }: CheckedTicket): DrawWin[] {
-  return wins.filter((win) => !win.claimed && !win.expired);
+export function unclaimedWins({ wins, body }: CheckedTicket): DrawWin[] {
+  return body.sample ? [] : wins.filter((win) => !win.claimed && !win.expired);
 }

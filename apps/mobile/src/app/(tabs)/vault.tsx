@@ -1,3 +1,1 @@
-export default function Route(): null {
-  return null;
-}
+export { VaultScreen as default } from '@/features/vault/vault-screen';

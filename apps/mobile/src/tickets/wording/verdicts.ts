@@ -7,7 +7,7 @@ import {
   type Unchecked,
 } from '@lotto/core';
 import type { CheckedTicket } from '../types';
-import { sumWinnings, unclaimedWins } from '../winnings';
+import { isPartlyKnown, sumWinnings, unclaimedWins } from '../winnings';
 import { winningsName } from './prizes';
 import { capitalize, type Voice } from './voice';
 
@@ -46,8 +46,9 @@ function wonWords(voice: Voice, ticket: CheckedTicket, check: TicketCheck): Verd
   const prizes = winningsName(voice, total);
   const [open] = unclaimedWins(ticket);
   const lapsed = ticket.wins.filter(({ claimed }) => !claimed).at(-1);
-  const details = prizes && total.amountPending ? [t('moreToConfirm')] : [];
-  if (open) details.push(t('claimBy', { date: format.day(open.claimBy, 'date') }));
+  const details = isPartlyKnown(total) ? [t('moreToConfirm')] : [];
+  if (ticket.body.sample) details.push(t('sampleWin'));
+  else if (open) details.push(t('claimBy', { date: format.day(open.claimBy, 'date') }));
   else details.push(lapsed ? t('expired', { date: format.day(lapsed.claimBy, 'date') }) : t('claimed'));
   details.push(...uncheckedPhrases(voice, check));
   if (check.awaiting) {

@@ -12,6 +12,8 @@ export interface TicketBody {
   status: 'ready' | 'needsReview';
   createdAt: number;
   paperId?: string;
+  /** Read from the bundled sample photo, so it is nobody's to claim and cost nothing. */
+  sample?: boolean;
   retailerCheck?: RetailerCheck;
 }
 
@@ -22,6 +24,7 @@ export const ticket: Kind<TicketBody> = {
     status: Joi.string().valid('ready', 'needsReview').required(),
     createdAt: momentSchema.required(),
     paperId: Joi.string().max(128),
+    sample: Joi.boolean(),
     retailerCheck: Joi.object<RetailerCheck>({
       outcome: Joi.string().valid('won', 'noPrize').required(),
       cashCents: Joi.number().integer().min(0),

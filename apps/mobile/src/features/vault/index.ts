@@ -1,0 +1,1 @@
+export { OpenTickets } from './open-tickets';
