@@ -1,0 +1,5 @@
+// On Node 20 a worker does not inherit its parent's TypeScript loader.
+import { register } from 'tsx/esm/api';
+
+register();
+export default (await import('./worker.ts')).default;
