@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonText } from '@/i18n';
@@ -28,6 +28,7 @@ interface ScreenProps {
   /** False when the child is a list that scrolls itself; it then brings its own margins. */
   scroll?: boolean;
   refreshControl?: ScrollViewProps['refreshControl'];
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -39,6 +40,7 @@ export function Screen({
   footer,
   scroll = true,
   refreshControl,
+  scrollRef,
   children,
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
@@ -77,6 +79,7 @@ export function Screen({
       </Row>
       {scroll ? (
         <ScrollView
+          ref={scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { tickets, useOnline } from '@/data';
 import { useCommonText } from '@/i18n';
 import { Button, Card, Column, IconButton, Notice, Row, Shimmer, showToast, Text } from '@/ui';
+import { FramedPhoto } from './photos/framed-photo';
 import { dismissScan, retryScan } from './queue/actions';
 import type { ScanJob } from './queue/scan-job';
 import { useText } from './strings';
-import { TicketPhoto } from './ticket-photo';
 
 const PLACEHOLDER_BALLS = [1, 2, 3, 4, 5, 6];
 
@@ -69,7 +69,7 @@ function PhotoCard({ job }: { job: Exclude<ScanJob, { state: 'duplicate' }> }): 
     <Card role="group" aria-label={title} aria-busy={!detail}>
       <Row gap="md" align="flex-start">
         <View style={{ width: 52 }}>
-          <TicketPhoto photoId={job.id} maxHeight={68} />
+          <FramedPhoto photoId={job.id} maxHeight={68} />
         </View>
         <Column grow gap={detail ? 'xxs' : 'md'}>
           <Text variant="strong">{title}</Text>

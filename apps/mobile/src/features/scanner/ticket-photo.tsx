@@ -1,67 +1,45 @@
-import type { PhotoArea } from '@lotto/core';
-import { useQuery } from '@tanstack/react-query';
+import type { RetakeTip } from '@lotto/core';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { type ReactElement, useState } from 'react';
-import { Image, View } from 'react-native';
-import { radius, useTheme } from '@/ui';
-import { frameArea } from './photos/framing';
-import { photoStore } from './photos/photo-store';
-import type { PhotoSize } from './photos/photo-store-type';
+import { useWindowDimensions, View } from 'react-native';
+import { Icon, radius, Sheet, space, Touchable, useTheme } from '@/ui';
+import { FramedPhoto, type FramedPhotoProps } from './photos/framed-photo';
+import { ZoomView } from './photos/zoom-view';
 import { useText } from './strings';
 
-export interface TicketPhotoProps {
-  photoId: string;
-  /** The part to show; by default, all of it. */
-  area?: PhotoArea;
-  rotation?: number;
-  /** It fills its parent's width, and is no taller than this. */
-  maxHeight?: number;
-}
-
-async function loadPhoto(photoId: string): Promise<(PhotoSize & { uri: string }) | null> {
-  const uri = await photoStore.uri(photoId);
-  if (!uri) return null;
-  return new Promise((resolve, reject) =>
-    Image.getSize(uri, (width, height) => resolve({ uri, width, height }), reject),
-  );
-}
-
-export function TicketPhoto({
-  photoId,
-  area,
-  rotation = 0,
-  maxHeight = 320,
-}: TicketPhotoProps): ReactElement {
+/** A photo or a crop of it. A tap opens the whole photo to zoom into. */
+export function TicketPhoto(props: FramedPhotoProps): ReactElement {
   const t = useText();
   const { colors } = useTheme();
-  const [width, setWidth] = useState(0);
-  const { data: photo } = useQuery({
-    queryKey: ['photo', photoId],
-    queryFn: () => loadPhoto(photoId),
-    staleTime: Number.POSITIVE_INFINITY,
-  });
-  const framing =
-    photo && width > 0 ? frameArea(photo, area, rotation, { width, height: maxHeight }) : undefined;
+  const { height } = useWindowDimensions();
+  const [open, setOpen] = useState(false);
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t(area ? 'photoPart' : 'photo')}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={{
-        alignSelf: 'stretch',
-        height: framing?.height ?? Math.min(maxHeight, 64),
-        overflow: 'hidden',
-        borderRadius: radius.sm,
-        backgroundColor: colors.sunken,
-      }}
-    >
-      {photo && framing && (
-        <Image
-          aria-hidden
-          source={{ uri: photo.uri }}
-          style={{ position: 'absolute', ...framing.image, transform: [{ rotate: `${rotation}deg` }] }}
-        />
-      )}
-    </View>
+    <>
+      <Touchable label={t('enlarge')} onPress={() => setOpen(true)} style={{ alignSelf: 'stretch' }}>
+        <FramedPhoto {...props} />
+        <View
+          style={{
+            position: 'absolute',
+            right: space.xxs,
+            bottom: space.xxs,
+            padding: space.xxs,
+            borderRadius: radius.round,
+            backgroundColor: colors.surface,
+          }}
+        >
+          <Icon icon={ZoomIn} size={14} />
+        </View>
+      </Touchable>
+      <Sheet title={t('photo')} open={open} onClose={() => setOpen(false)}>
+        <ZoomView>
+          <FramedPhoto photoId={props.photoId} rotation={props.rotation} maxHeight={height * 0.68} />
+        </ZoomView>
+      </Sheet>
+    </>
   );
+}
+
+export function useRetakeTip(tip: RetakeTip | undefined): string | undefined {
+  const t = useText();
+  return tip && t(tip === 'holdSteady' ? 'holdSteadyTip' : tip);
 }

@@ -21,7 +21,7 @@ export function Viewfinder({ ref, torch, onState, onFrame }: ViewfinderProps): R
   const sampledAt = useSharedValue(0);
   const frameOutput = useFrameOutput({
     pixelFormat: 'yuv',
-    onFrame(frame) {
+    onFrame: (frame) => {
       'worklet';
       try {
         if (Date.now() - sampledAt.value < SAMPLE_INTERVAL_MS) return;

@@ -19,7 +19,7 @@ const LONG_SIDE = 2200;
 
 export function shrunkSize({ width, height }: PhotoSize): PhotoSize {
   const scale = Math.min(1, LONG_SIDE / Math.max(width, height));
-  return { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
+  return { width: Math.round(width * scale) || 1, height: Math.round(height * scale) || 1 };
 }
 
 export class PhotoError extends Error {

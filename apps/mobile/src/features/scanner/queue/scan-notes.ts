@@ -11,9 +11,12 @@ export interface ScanNotes {
   rotation?: number;
 }
 
+/** A ticket brought back by Undo has its old id with `~1` after it, and keeps its photo. */
+const firstIdOf = (ticketId: string): string => ticketId.replace(/~\d+$/, '');
+
 export async function putNotes(sql: Sql, ticketId: string, notes: ScanNotes): Promise<void> {
   await sql.run('INSERT OR REPLACE INTO scan_notes (ticket_id, notes) VALUES (?, ?)', [
-    ticketId,
+    firstIdOf(ticketId),
     JSON.stringify(notes),
   ]);
 }
@@ -21,7 +24,7 @@ export async function putNotes(sql: Sql, ticketId: string, notes: ScanNotes): Pr
 export async function readNotes(ticketId: string): Promise<ScanNotes | null> {
   const row = await getData().db.first<{ notes: string }>(
     'SELECT notes FROM scan_notes WHERE ticket_id = ?',
-    [ticketId],
+    [firstIdOf(ticketId)],
   );
   return row ? JSON.parse(row.notes) : null;
 }
@@ -42,7 +45,8 @@ export async function sweepPhotos(): Promise<void> {
   if (stored.length === 0) return;
   const used = await getData().db.transaction(async (tx) => {
     await tx.run(`DELETE FROM scan_notes WHERE NOT EXISTS
-      (SELECT 1 FROM records WHERE kind = 'ticket' AND id = ticket_id AND body IS NOT NULL)`);
+      (SELECT 1 FROM records WHERE kind = 'ticket' AND id BETWEEN ticket_id AND ticket_id || '~~'
+        AND body IS NOT NULL)`);
     return tx.all<{ id: string }>(
       `SELECT notes ->> 'photoId' AS id FROM scan_notes UNION SELECT id FROM scan_jobs`,
     );
