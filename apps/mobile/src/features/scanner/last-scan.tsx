@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { tickets } from '@/data';
+import { VerdictRow } from '@/features/vault/verdict-row';
 import { Button, space } from '@/ui';
 import { arrivingAtom } from './queue/actions';
 import { jobsAtom } from './queue/job-store';
@@ -34,6 +35,9 @@ export function LastScan(): ReactElement | null {
   return (
     <ScrollView style={{ flexGrow: 0, maxHeight: '50%' }} contentContainerStyle={{ gap: space.sm }}>
       {job && <ScanJobCard job={job} />}
+      {last?.ticketIds.map((id) => (
+        <VerdictRow key={id} ticketId={id} />
+      ))}
     </ScrollView>
   );
 }
