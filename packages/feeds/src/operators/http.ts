@@ -35,6 +35,24 @@ async function bodyOf(response: Response): Promise<Buffer> {
   return Buffer.concat(chunks);
 }
 
+/** Follows redirects within the site alone: others could take the client id elsewhere, or leave loopback. */
+async function send(url: URL, connection: Connection, signal: AbortSignal, hopsLeft = 3): Promise<Response> {
+  const response = await ky(url, {
+    headers: connection.headers,
+    signal,
+    timeout: false,
+    // The schedule retries, with longer waits than a request should hold.
+    retry: 0,
+    throwHttpErrors: false,
+    redirect: 'manual',
+  });
+  const location = response.ok ? null : response.headers.get('location');
+  const next = location ? new URL(location, url) : undefined;
+  if (next?.origin !== url.origin || hopsLeft === 0) return response;
+  await response.body?.cancel();
+  return send(next, connection, signal, hopsLeft - 1);
+}
+
 async function download(
   url: URL,
   request: Request,
@@ -44,16 +62,7 @@ async function download(
   // ky's own time-out ends when the headers arrive, and a body can stall too.
   const deadline = AbortSignal.timeout(connection.timeoutMs * (request.isDownload ? 4 : 1));
   try {
-    const response = await ky(url, {
-      headers: connection.headers,
-      signal: stop ? AbortSignal.any([stop, deadline]) : deadline,
-      timeout: false,
-      // The schedule retries, with longer waits than a request should hold.
-      retry: 0,
-      throwHttpErrors: false,
-      // A redirect could carry the client id to another host, or leave loopback while offline.
-      redirect: 'manual',
-    });
+    const response = await send(url, connection, stop ? AbortSignal.any([stop, deadline]) : deadline);
     const hasNothing = request.nothingOn?.includes(response.status);
     if (response.ok && !hasNothing) return await bodyOf(response);
     await response.body?.cancel();

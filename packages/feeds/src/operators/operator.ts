@@ -12,6 +12,8 @@ export interface Request {
 /** Fetches and reads a path on the operator's site. */
 export type Get = (path: string, request?: Request) => Promise<Published>;
 
+export type Address = [path: string, game: MainGameCode];
+
 export interface Operator {
   name: string;
   region: Region;
@@ -21,12 +23,12 @@ export interface Operator {
   games: MainGameCode[];
   /** Games that it serves by date from their first draw. The others go back a year. */
   deepHistory?: MainGameCode[];
-  /** Paths of whole-history files. */
-  downloads?: string[];
+  /** Whole-history files. */
+  downloads?: Address[];
   /** May give other draws as well as the one asked for, and gives none before results are posted. */
   fetchDraw(get: Get, game: MainGameCode, date: Day, today: Day): Promise<Published>;
-  /** Paths that announce the coming jackpots, each with its game. */
-  jackpots: [path: string, game: MainGameCode][];
+  /** Where the coming jackpots are announced. */
+  jackpots: Address[];
 }
 
 export type OriginSetting = 'BCLC_URL' | 'WCLC_URL' | 'OLG_URL' | 'LOTO_QUEBEC_URL' | 'ALC_URL';

@@ -1,4 +1,5 @@
-import { type Draw, type DrawKey, drawErrors, isDrawDay, type JackpotNotice } from '@lotto/core';
+import { type Draw, type DrawKey, drawErrors, type JackpotNotice } from '@lotto/core';
+import { noticeSchema } from '@lotto/core/draw-feed';
 import { publicDraw, reconcile } from '../reconcile/index.ts';
 
 /** The file or reply is not what it should be. The message is for whoever runs the import. */
@@ -66,10 +67,10 @@ export class Findings {
   }
 
   addNotice(notice: JackpotNotice): void {
-    if (!isDrawDay(notice.gameCode, notice.date)) {
-      throw new FormatError(`${notice.gameCode} has no draw on ${notice.date}`);
-    }
-    if (notice.jackpot) this.#notices.push(withoutUnknowns(notice));
+    if (!notice.jackpot) return;
+    const { error } = noticeSchema.validate(notice);
+    if (error) throw new FormatError(`${keyOf(notice)} was refused: ${error.message}`);
+    this.#notices.push(withoutUnknowns(notice));
   }
 
   get published(): Published {

@@ -27,6 +27,8 @@ export function reconcile(stored: StoredDraw | undefined, incoming: StoredDraw):
   const isNamed = Boolean(incoming.publishers?.length);
   const base = stored ?? { gameCode: incoming.gameCode, date: incoming.date };
   const draw = withEachSetOnce(isNamed ? mergeNamed(base, incoming) : mergeCopy(base, incoming));
+  // New numbers can take in the old bonus, which is then no longer known.
+  if (draw.gameCode !== 'DGRAND' && draw.numbers?.includes(draw.bonus ?? 0)) delete draw.bonus;
   if (!stored) return { draw, change: 'added' };
   return isDeepStrictEqual(draw, stored)
     ? { draw: stored, change: 'unchanged' }
@@ -41,7 +43,7 @@ export function publicDraw({ provenance: _, ...draw }: StoredDraw): Draw {
 function mergeCopy(stored: StoredDraw, copy: Draw): StoredDraw {
   if (!stored.publishers?.length) return overlay(stored, copy);
   const { disputed: _, publishers: __, ...facts } = copy;
-  return contradicts(stored, copy) ? stored : overlay(facts, stored);
+  return contradicts(stored, copy) ? { ...stored } : overlay(facts, stored);
 }
 
 function mergeNamed(stored: StoredDraw, incoming: StoredDraw): StoredDraw {

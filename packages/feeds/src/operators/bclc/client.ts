@@ -8,6 +8,8 @@ export const GAME_KEYS: Partial<Record<MainGameCode, string>> = {
   DGRAND: 'dgrd',
 };
 
+const DOWNLOADS = 'resources/documents/downloadable-numbers';
+
 export const BCLC: Operator = {
   name: 'BCLC',
   region: 'BC',
@@ -15,9 +17,12 @@ export const BCLC: Operator = {
   originSetting: 'BCLC_URL',
   games: Object.keys(GAME_KEYS) as MainGameCode[],
   deepHistory: ['BC49'],
-  downloads: ['649', 'LOTTOMAX', 'DailyGrand', '649GPs'].map(
-    (name) => `resources/documents/downloadable-numbers/${name}.zip`,
-  ),
+  downloads: [
+    [`${DOWNLOADS}/649.zip`, 'L649'],
+    [`${DOWNLOADS}/LOTTOMAX.zip`, 'LMAX'],
+    [`${DOWNLOADS}/DailyGrand.zip`, 'DGRAND'],
+    [`${DOWNLOADS}/649GPs.zip`, 'L649'],
+  ],
   jackpots: [['services2/lotto/jackpot/lmax', 'LMAX']],
   fetchDraw: (get, game, date) =>
     get(`services2/lotto/draw/${GAME_KEYS[game]}/${date}`, { game, nothingOn: [400] }),
