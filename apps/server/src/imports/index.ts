@@ -78,10 +78,19 @@ export async function importNow(context: Context): Promise<void> {
 export async function imports(app: FastifyInstance, context: Context): Promise<void> {
   const sources = sourcesOf(context);
   const closing = new AbortController();
-  app.addHook('preClose', async () => closing.abort());
+  const rounds = new Map<Source, Promise<void>>();
+  app.addHook('preClose', async () => {
+    closing.abort();
+    await Promise.allSettled(rounds.values());
+  });
   context.health.set('results', createReport(context, sources));
   for (const source of sources.filter(isReachable)) {
-    await context.jobs.define(jobOf(source), QUEUE, () => runRound(context, source, closing.signal));
+    await context.jobs.define(jobOf(source), QUEUE, () => {
+      const round =
+        rounds.get(source) ?? runRound(context, source, closing.signal).finally(() => rounds.delete(source));
+      rounds.set(source, round);
+      return round;
+    });
     await context.jobs.send(jobOf(source));
   }
 }
