@@ -36,6 +36,11 @@ CREATE TABLE "loaded_result_files" (
 	"digest" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "import_sources" (
+	"operator" text PRIMARY KEY NOT NULL,
+	"state" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "subscriptions" (
 	"store" text NOT NULL,
 	"purchase_id" text NOT NULL,
