@@ -48,6 +48,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       {TABS.map(({ name, icon }) => {
         const selected = name === current;
         const tone = selected ? 'primary' : 'muted';
+        // Beside the open Scanner's shutter, a raised button would look like a second one.
+        const isRaised = name === 'scan' && !selected;
         const flat = { width: 52, height: 30, backgroundColor: selected ? colors.infoSoft : undefined };
         return (
           <Touchable
@@ -58,8 +60,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             onPress={() => navigation.navigate(name)}
             style={{ flex: 1, alignItems: 'center', gap: space.xxs, paddingVertical: space.sm }}
           >
-            <View style={[slot, name === 'scan' ? raised : flat]}>
-              <Icon icon={icon} size={name === 'scan' ? 26 : 22} tone={name === 'scan' ? 'onFill' : tone} />
+            <View style={[slot, isRaised ? raised : flat]}>
+              <Icon icon={icon} size={isRaised ? 26 : 22} tone={isRaised ? 'onFill' : tone} />
             </View>
             <Text variant={selected ? 'label' : 'caption'} tone={tone} style={LABEL}>
               {t(name)}

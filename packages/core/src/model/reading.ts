@@ -47,6 +47,8 @@ export interface Reading {
   unreadable?: { cause: UnreadableCause; format?: string };
   /** A digest of the serial number, which tells one paper from another with the same numbers. */
   paperId?: string;
+  /** The price printed on the slip, for all its games and draws. */
+  totalCents?: number;
   /** Clockwise degrees that turn the photo upright. */
   rotation?: number;
 }

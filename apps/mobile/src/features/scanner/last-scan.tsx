@@ -1,9 +1,9 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+
 import { tickets } from '@/data';
 import { VerdictRow } from '@/features/vault/verdict-row';
-import { Button, space } from '@/ui';
+import { Button, Column } from '@/ui';
 import { arrivingAtom } from './queue/actions';
 import { jobsAtom } from './queue/job-store';
 import { lastScanAtom } from './queue/runner';
@@ -33,11 +33,11 @@ export function LastScan(): ReactElement | null {
     ({ id, state }) => id === last?.jobId && state !== 'notATicket' && state !== 'reading',
   );
   return (
-    <ScrollView style={{ flexGrow: 0, maxHeight: '50%' }} contentContainerStyle={{ gap: space.sm }}>
+    <Column>
       {job && <ScanJobCard job={job} />}
       {last?.ticketIds.map((id) => (
         <VerdictRow key={id} ticketId={id} />
       ))}
-    </ScrollView>
+    </Column>
   );
 }

@@ -1,13 +1,19 @@
 import { router } from 'expo-router';
 import CameraOff from 'lucide-react-native/icons/camera-off';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Button, EmptyState } from '@/ui';
 import { openCameraSettings } from './camera/viewfinder';
 import { scanFromLibrary } from './sources';
 import { useText } from './strings';
 
-export function NoCamera({ reason }: { reason: 'denied' | 'unavailable' }): ReactElement {
+export function NoCamera({
+  reason,
+  children,
+}: {
+  reason: 'denied' | 'unavailable';
+  children: ReactNode;
+}): ReactElement {
   const t = useText();
   const openSettings = reason === 'denied' ? openCameraSettings : undefined;
   return (
@@ -25,6 +31,7 @@ export function NoCamera({ reason }: { reason: 'denied' | 'unavailable' }): Reac
         />
         <Button variant="quiet" label={t('typeInstead')} onPress={() => router.push('/editor')} />
       </EmptyState>
+      {children}
     </ScrollView>
   );
 }

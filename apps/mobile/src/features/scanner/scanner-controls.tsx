@@ -25,26 +25,27 @@ function SideButton({ icon, caption, label, count = 0, onPress }: SideButtonProp
     <Touchable label={label} onPress={onPress} style={{ flex: 1, alignItems: 'center', gap: space.xs }}>
       <View style={{ padding: space.md, borderRadius: radius.round, backgroundColor: colors.sunken }}>
         <Icon icon={icon} size={22} />
-        {count > 0 && (
-          <View
-            style={{
-              position: 'absolute',
-              top: -6,
-              left: 28,
-              minWidth: 24,
-              paddingHorizontal: 6,
-              paddingVertical: 3,
-              borderRadius: radius.round,
-              backgroundColor: colors.primary,
-            }}
-          >
-            <Text variant="label" tone="onFill" center numberOfLines={1}>
-              {count}
-            </Text>
-          </View>
-        )}
       </View>
       <Text variant="caption">{caption}</Text>
+      {count > 0 && (
+        <View
+          style={{
+            position: 'absolute',
+            top: -6,
+            left: '50%',
+            marginLeft: 6,
+            minWidth: 24,
+            paddingHorizontal: 6,
+            paddingVertical: 3,
+            borderRadius: radius.round,
+            backgroundColor: colors.primary,
+          }}
+        >
+          <Text variant="label" tone="onFill" center numberOfLines={1}>
+            {count}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }

@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { preferences } from '@/data';
 import { announce, Column, Icon, Row, space, Text, ThemeProvider, Touchable, useTheme } from '@/ui';
@@ -62,8 +62,18 @@ function Scanner(): ReactElement {
         <Viewfinder ref={camera} torch={torch} onState={onState} onFrame={onFrame} />
         <Column grow gap="md" style={{ padding: space.md, pointerEvents: 'box-none' }}>
           {(!isBlind || hint === 'notATicket') && <HintPill hint={shownHint} />}
-          {isBlind ? <NoCamera reason={state} /> : <GuideFrame hint={shownHint} />}
-          <LastScan />
+          {isBlind ? (
+            <NoCamera reason={state}>
+              <LastScan />
+            </NoCamera>
+          ) : (
+            <>
+              <GuideFrame hint={shownHint} />
+              <ScrollView style={{ flexGrow: 0, maxHeight: '50%' }}>
+                <LastScan />
+              </ScrollView>
+            </>
+          )}
         </Column>
       </View>
       <ScannerControls onShutter={state === 'live' ? shoot : undefined} />
