@@ -1,4 +1,3 @@
-export { DOUBTED, parsePage } from './parse-page.ts';
-export { distinctDoubts } from './review.ts';
-export { crossCheck } from './tickets/cross-checks.ts';
+export { parsePage } from './parse-page.ts';
+export { weighSecondOpinion } from './second-opinion.ts';
 export type * from './types.ts';

@@ -1,5 +1,5 @@
 import { CONFIDENT, type Doubt, type Reading, type Region } from '@lotto/core';
-import { concerns, distinctDoubts, faintFields, located, rowsToReread, tipFor } from './review.ts';
+import { concerns, DOUBTED, distinctDoubts, faintFields, located, rowsToReread, tipFor } from './review.ts';
 import { paperIdOf } from './rows/serials.ts';
 import { refusalOf } from './slip/refusal.ts';
 import { readSlip, type Slip } from './slip/slip.ts';
@@ -7,8 +7,6 @@ import { type Found, vote } from './slip/vote.ts';
 import { inferTickets } from './tickets/infer.ts';
 import type { Correction, Page, ParsedPage, ParseOptions } from './types.ts';
 
-/** The most that a doubted field, or a reading with one, can score. */
-export const DOUBTED = 0.6;
 /** A misread serial would pass one paper off as two. */
 const LEGIBLE_SERIAL = 0.7;
 
@@ -92,6 +90,7 @@ export function parsePage(page: Page, options: ParseOptions = {}): ParsedPage {
       engine: 'embedded',
       ...(!isReady && { tip: tipFor(doubts, slip.warnings) }),
       ...paperOf(slip),
+      ...(slip.totalCents && { totalCents: slip.totalCents.value }),
     },
     sources,
     corrections: correctionsOf(slip),

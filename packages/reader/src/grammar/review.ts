@@ -3,6 +3,9 @@ import type { Slip } from './slip/slip.ts';
 import { FIRM } from './slip/vote.ts';
 import type { FieldSource, Page, PictureWarning } from './types.ts';
 
+/** The most that a doubted field, or a reading with one, can score. */
+export const DOUBTED = 0.6;
+
 const TIPS: [PictureWarning['kind'], RetakeTip][] = [
   ['cutOff', 'showWholeTicket'],
   ['dark', 'moreLight'],
