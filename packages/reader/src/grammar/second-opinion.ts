@@ -71,6 +71,8 @@ export function weighSecondOpinion(embedded: Reading, tickets: TicketDraft[], to
       const area = embedded.doubts.find((doubt) => doubt.field === field && doubt.index === undefined)?.area;
       return { ticketIndex, field, index, cause: 'unclear', area };
     });
+  // A date that is printed ambiguously is no clearer to a second reader.
+  doubts.push(...embedded.doubts.filter(({ field, cause }) => field === 'firstDrawDate' && cause === 'ambiguous'));
   if (embedded.totalCents === undefined) doubts.push({ ticketIndex: 0, field: 'lines', cause: 'lineMayBeMissing' });
 
   const reading: Reading = { ...embedded, tickets, doubts, engine: 'model' };
