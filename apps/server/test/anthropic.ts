@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type IncomingHttpHeaders, type ServerResponse } from 'node:http';
+import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import type Anthropic from '@anthropic-ai/sdk';
@@ -18,7 +18,7 @@ export const REFUSAL: Reply = { text: '', stopReason: 'refusal' };
 export interface AnthropicStandIn {
   /** Settings that point a server at it. */
   env: Record<string, string>;
-  requests: { headers: IncomingHttpHeaders; body: Anthropic.MessageCreateParams }[];
+  requests: { body: Anthropic.MessageCreateParams }[];
   /** Forgets past requests. Replies are used in order, and the last one repeats. */
   script(...replies: Reply[]): void;
   close(): Promise<void>;
@@ -69,11 +69,13 @@ function answer(response: ServerResponse, body: Anthropic.MessageCreateParams, r
   const stop = {
     stop_reason: reply.stopReason ?? 'end_turn',
     stop_sequence: null,
-    stop_details: reply.stopReason === 'refusal' ? { type: 'refusal', category: null, explanation: null } : null,
+    stop_details:
+      reply.stopReason === 'refusal' ? { type: 'refusal', category: null, explanation: null } : null,
   };
   const usage = { input_tokens: 1, output_tokens: text.length };
   const message = { id: 'msg_stand_in', type: 'message', role: 'assistant', model: body.model, usage };
-  if (!body.stream) return sendJson(response, 200, { ...message, ...stop, content: [{ type: 'text', text }] });
+  if (!body.stream)
+    return sendJson(response, 200, { ...message, ...stop, content: [{ type: 'text', text }] });
 
   const send = (type: string, data = {}) =>
     response.write(`event: ${type}\ndata: ${JSON.stringify({ type, ...data })}\n\n`);
@@ -104,9 +106,9 @@ export async function startAnthropicStandIn(): Promise<AnthropicStandIn> {
     const { headers, method, url } = request;
     const body = (await json(request).catch(() => ({}))) as Anthropic.MessageCreateParams;
     const scripted = replies[requests.length] ?? replies.at(-1) ?? { status: 500 };
-    requests.push({ headers, body });
+    requests.push({ body });
     if (method !== 'POST' || url !== '/v1/messages') return answer(response, body, { status: 404 });
-    if (headers['x-api-key'] !== API_KEY) return answer(response, body, { status: 401 });
+    if (headers.authorization !== `Bearer ${API_KEY}`) return answer(response, body, { status: 401 });
     answer(response, body, !headers['anthropic-version'] || isMalformed(body) ? { status: 400 } : scripted);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -6,7 +6,8 @@ export const pageOf = (transcript: string): Page => ({
   rows: transcript.split('|').map((text) => ({ text: text.trim() })),
 });
 
-export const read = (transcript: string, options?: ParseOptions) => parsePage(pageOf(transcript), options).reading;
+export const read = (transcript: string, options?: ParseOptions) =>
+  parsePage(pageOf(transcript), options).reading;
 
 export const MAX_ROWS = '04 09 17 26 33 41 48 | 02 11 19 23 35 44 50 | 07 08 21 30 36 45 49';
 export const MAX_LINES = [
@@ -30,7 +31,8 @@ const ticket = (gameCode, region, firstDrawDate, lines, rest = {}): Ticket => ({
 });
 const digits = (gameCode, digits, played = true) => ({ gameCode, digits, played });
 const set = (gameCode, numbers, played = true) => ({ gameCode, numbers, played });
-const raffle = (stem, count) => Array.from({ length: count }, (_, at) => `${stem}-${`${at + 1}`.padStart(2, '0')}`);
+const raffle = (stem, count) =>
+  Array.from({ length: count }, (_, at) => `${stem}-${`${at + 1}`.padStart(2, '0')}`);
 
 /** Slips with made-up numbers, and the tickets that each holds. */
 export const SLIPS = {
@@ -59,11 +61,21 @@ export const SLIPS = {
   'OLG combination play with a range of Gold Ball numbers': [
     `LOTTO 6/49 | COMBINATION PLAY | 06-JUN/JUI-2026 | 04 09 17 26 33 41 48 | GOLD BALL DRAW | 12345678-01 | TO |
      12345678-07 | ENCORE - NOT PLAYED | $21.00`,
-    [ticket('L649', 'ON', '2026-06-06', [MAX_LINES[0]], { combination: true, raffleNumbers: raffle('12345678', 7) })],
+    [
+      ticket('L649', 'ON', '2026-06-06', [MAX_LINES[0]], {
+        combination: true,
+        raffleNumbers: raffle('12345678', 7),
+      }),
+    ],
   ],
   'OLG free play with a paid Encore': [
     `LOTTO MAX | FREE PLAY / JEU GRATUIT | 02-JUN/JUI-2026 | ${FOUR_MAX_ROWS} | ENCORE 7302518 PLAYED | $1.00`,
-    [ticket('LMAX', 'ON', '2026-06-02', FOUR_MAX_LINES, { freePlay: true, addOns: [digits('ENCORE', '7302518')] })],
+    [
+      ticket('LMAX', 'ON', '2026-06-02', FOUR_MAX_LINES, {
+        freePlay: true,
+        addOns: [digits('ENCORE', '7302518')],
+      }),
+    ],
   ],
   'OLG lines entered in both games': [
     'LOTTO 6/49 | ONTARIO 49 | 06-JUN/JUI-2026 | 04 09 17 26 33 41 | GOLD BALL 12345678-01 | $4.00',
@@ -86,14 +98,28 @@ export const SLIPS = {
     `LOTTO 6/49 | SAT JUN06 26 | 04 09 17 26 33 41 QP | GOLD BALL DRAW | 12345678-01 | QUICK PICK |
      05 12 20 28 37 49 QP | EXTRA 7302518 ENTERED | $5.00`,
     [
-      ticket('L649', 'WEST', '2026-06-06', [SIX], { raffleNumbers: ['12345678-01'], addOns: [digits('WEXTRA', '7302518')] }),
+      ticket('L649', 'WEST', '2026-06-06', [SIX], {
+        raffleNumbers: ['12345678-01'],
+        addOns: [digits('WEXTRA', '7302518')],
+      }),
       ticket('W649', 'WEST', '2026-06-06', [OTHER_SIX]),
     ],
   ],
   'WCLC Daily Grand with a column of Grand Numbers and a count alone': [
     `DAILY GRAND | 25 DRAWS | MON JUL13 26 | GN | 02 08 19 28 46 07 | 01 02 03 04 05 06 | EXTRA NOT ENTERED |
      $150.00 | $1,000 A DAY FOR LIFE`,
-    [ticket('DGRAND', 'WEST', '2026-07-13', [[2, 8, 19, 28, 46], [1, 2, 3, 4, 5]], { drawCount: 25, grandNumbers: [7, 6] })],
+    [
+      ticket(
+        'DGRAND',
+        'WEST',
+        '2026-07-13',
+        [
+          [2, 8, 19, 28, 46],
+          [1, 2, 3, 4, 5],
+        ],
+        { drawCount: 25, grandNumbers: [7, 6] },
+      ),
+    ],
   ],
   'BCLC Lotto Max with one Extra bought and one not': [
     `Lotto | Tue Jun 02, 2026 | ${FOUR_MAX_ROWS} | eytra | 18 - 42 - 67 - 93 - YES | 02 - 33 - 39 - 48 - NO | $7.00`,
@@ -127,7 +153,10 @@ export const SLIPS = {
     `LOTO-QUÉBEC | LOTTO 6/49 | 2026-05-09 | 04 09 17 26 33 41 | TIRAGE BOULE D'OR | 12345678-01 | 3,00 $ | QUÉBEC 49 |
      05 12 20 28 37 49 | 1,00 $ | Extra OUI | 0 5 8 8 4 3 5 | Total 5,00 $ | Vendu le 2026-05-06`,
     [
-      ticket('L649', 'QC', '2026-05-09', [SIX], { raffleNumbers: ['12345678-01'], addOns: [digits('QCEXTRA', '0588435')] }),
+      ticket('L649', 'QC', '2026-05-09', [SIX], {
+        raffleNumbers: ['12345678-01'],
+        addOns: [digits('QCEXTRA', '0588435')],
+      }),
       ticket('QC49', 'QC', '2026-05-09', [OTHER_SIX]),
     ],
   ],
@@ -141,7 +170,10 @@ export const SLIPS = {
      GUARANTEED PRIZE DRAW | TIRAGE LOT GARANTI | A1234567-01 | TẤC | 730251 | $5 | 2 111 1100 00000 |
      It's your ticket. Sign It`,
     [
-      ticket('L649', 'ATL', '2017-04-08', [SIX], { raffleNumbers: ['12345678-01'], addOns: [digits('TAG', '730251')] }),
+      ticket('L649', 'ATL', '2017-04-08', [SIX], {
+        raffleNumbers: ['12345678-01'],
+        addOns: [digits('TAG', '730251')],
+      }),
       ticket('ATL49', 'ATL', '2017-04-08', [OTHER_SIX], { raffleNumbers: ['A1234567-01'] }),
     ],
   ],

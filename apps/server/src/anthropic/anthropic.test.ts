@@ -11,10 +11,15 @@ afterAll(() => api.close());
 function ask(how: 'plain' | 'streamed', env = {}) {
   const outside = connectAnthropic({ ...api.env, ...env });
   if (!outside) throw new Error('No client');
-  const params = { model: outside.model, max_tokens: 50, messages: [{ role: 'user' as const, content: 'Hi' }] };
+  const params = {
+    model: outside.model,
+    max_tokens: 50,
+    messages: [{ role: 'user' as const, content: 'Hi' }],
+  };
   const options = { signal: outside.deadline() };
   const { messages } = outside.client;
-  const message = how === 'plain' ? messages.create(params, options) : messages.stream(params, options).finalMessage();
+  const message =
+    how === 'plain' ? messages.create(params, options) : messages.stream(params, options).finalMessage();
   return message.then(answerText);
 }
 

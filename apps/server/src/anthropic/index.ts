@@ -40,8 +40,7 @@ export function connectAnthropic(env: Environment): OutsideModel | undefined {
   const client = new Anthropic({
     apiKey,
     baseURL,
-    // Left undefined, the SDK would take a token from the process's environment.
-    authToken: null,
+
     // Its debug log holds whole requests, photos included.
     logLevel: 'off',
     // A redirect would carry the key and the player's data to another host.

@@ -33,7 +33,9 @@ async function transcribe({ client, model, deadline }: OutsideModel, jpeg: Buffe
   return parseTranscript(answerText(message));
 }
 
-export function createSecondReader(context: Pick<Context, 'env' | 'clock' | 'log' | 'capabilities'>): SecondReader {
+export function createSecondReader(
+  context: Pick<Context, 'env' | 'clock' | 'log' | 'capabilities'>,
+): SecondReader {
   const outside = connectAnthropic(context.env);
   const { SECOND_READINGS_PER_HOUR } = readSettings(context.env, SETTINGS);
   if (outside) context.capabilities.outsideModel = true;
@@ -47,7 +49,8 @@ export function createSecondReader(context: Pick<Context, 'env' | 'clock' | 'log
   };
 
   return async (photo, embedded, { allowOutsideModel }) => {
-    if (!outside || !allowOutsideModel || embedded.status !== 'needsReview' || !isWithinBudget()) return embedded;
+    if (!outside || !allowOutsideModel || embedded.status !== 'needsReview' || !isWithinBudget())
+      return embedded;
     try {
       const { tickets, totalCents } = await transcribe(outside, await photoToSend(photo, embedded.rotation));
       return weighSecondOpinion(embedded, tickets, totalCents);

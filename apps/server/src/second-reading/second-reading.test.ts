@@ -5,12 +5,15 @@ import { type AnthropicStandIn, REFUSAL, startAnthropicStandIn } from '../../tes
 import { testClock } from '../../test/server.ts';
 import { createSecondReader } from './index.ts';
 
-const read = (transcript: string) => parsePage({ rows: transcript.split('|').map((text) => ({ text })) }).reading;
+const read = (transcript: string) =>
+  parsePage({ rows: transcript.split('|').map((text) => ({ text })) }).reading;
 
 const CLEAR = 'ONTARIO 49|06-JUN/JUI-2026|04 09 17 26 33 41|05 12 20 28 37 49|ENCORE|0068130|PLAYED|$3.00';
 const SMUDGED = read(CLEAR.replace('20 28', '20 2'));
 const [TICKET] = read(CLEAR).tickets;
-const answer = (changes = {}, totalCents = 300) => ({ json: { tickets: [{ ...TICKET, ...changes }], totalCents } });
+const answer = (changes = {}, totalCents = 300) => ({
+  json: { tickets: [{ ...TICKET, ...changes }], totalCents },
+});
 
 let api: AnthropicStandIn;
 let photo: Buffer;
@@ -25,9 +28,17 @@ beforeAll(async () => {
 afterAll(() => api.close());
 
 function setUp(env = {}) {
-  const context = { env: { ...api.env, ...env }, clock: testClock(), log: { warn: vi.fn() }, capabilities: { outsideModel: false } };
+  const context = {
+    env: { ...api.env, ...env },
+    clock: testClock(),
+    log: { warn: vi.fn() },
+    capabilities: { outsideModel: false },
+  };
   const reader = createSecondReader(context);
-  return { ...context, reread: (embedded = SMUDGED, allowOutsideModel = true) => reader(photo, embedded, { allowOutsideModel }) };
+  return {
+    ...context,
+    reread: (embedded = SMUDGED, allowOutsideModel = true) => reader(photo, embedded, { allowOutsideModel }),
+  };
 }
 
 it('settles a smudged line', async () => {
@@ -44,7 +55,9 @@ it.each([
 ])('sends a small, upright picture with no metadata, when turned by %i°', async (rotation, size) => {
   api.script(answer());
   await setUp().reread({ ...SMUDGED, rotation });
-  const sent = await sharp(Buffer.from(api.requests[0].body.messages[0].content[0].source.data, 'base64')).metadata();
+  const sent = await sharp(
+    Buffer.from(api.requests[0].body.messages[0].content[0].source.data, 'base64'),
+  ).metadata();
   expect((await sharp(photo).metadata()).exif).toBeDefined();
   expect(sent.exif).toBeUndefined();
   expect(sent).toMatchObject(size);
@@ -118,7 +131,9 @@ describe('invented numbers', () => {
     ['are no ticket at all', { json: { tickets: [] } }],
   ])('are dropped when they %s', async (_, reply) => {
     api.script(reply);
-    expect(await setUp().reread()).toBe(SMUDGED);
+    const { reread, log } = setUp();
+    expect(await reread()).toBe(SMUDGED);
+    expect(log.warn).not.toHaveBeenCalled();
   });
 
   it.each([
@@ -135,6 +150,9 @@ describe('invented numbers', () => {
 
   it('cannot supply the total of a slip that is cut off', async () => {
     api.script(answer());
-    expect((await setUp().reread(read(CLEAR.replace('|$3.00', '')))).status).toBe('needsReview');
+    expect(await setUp().reread(read(CLEAR.replace('|$3.00', '')))).toMatchObject({
+      status: 'needsReview',
+      engine: 'model',
+    });
   });
 });

@@ -37,9 +37,17 @@ export const TRANSCRIPT_FORMAT = jsonSchemaOutputFormat({
         properties: {
           gameCode: { type: 'string', enum: MAIN_GAME_CODES },
           region: { type: 'string', enum: REGIONS },
-          firstDrawDate: { type: 'string', format: 'date', description: 'The first draw, not the date of sale.' },
+          firstDrawDate: {
+            type: 'string',
+            format: 'date',
+            description: 'The first draw, not the date of sale.',
+          },
           drawCount: { type: 'integer', description: '1 when a single draw date is printed with no count.' },
-          lines: { type: 'array', items: NUMBERS, description: 'Each row of numbers, without its Grand Number.' },
+          lines: {
+            type: 'array',
+            items: NUMBERS,
+            description: 'Each row of numbers, without its Grand Number.',
+          },
           grandNumbers: { ...NUMBERS, description: 'Daily Grand only, one for each line.' },
           raffleNumbers: {
             type: 'array',

@@ -32,7 +32,11 @@ describe('misread numbers', () => {
     ['a number out of range', '04 09 17 26 33 41 53', [4, 9, 17, 26, 33, 41, 53]],
     ['numbers out of order', '04 09 17 36 33 41 48', [4, 9, 17, 36, 33, 41, 48]],
   ])('%s is shown as read, and not repaired', (_, row, numbers) => {
-    const reading = expectDoubt(MAX.replace('04 09 17 26 33 41 48', row), { field: 'lines', index: 0, raw: row });
+    const reading = expectDoubt(MAX.replace('04 09 17 26 33 41 48', row), {
+      field: 'lines',
+      index: 0,
+      raw: row,
+    });
     expect(reading.tickets[0].lines).toHaveLength(4);
     expect(reading.tickets[0].lines[0]).toEqual(numbers);
   });
@@ -48,7 +52,8 @@ describe('misread numbers', () => {
   });
 
   it('doubts Gold Ball numbers that differ by a digit', () => {
-    const slip = 'LOTTO 6/49 | 06-JUN/JUI-2026 | 04 09 17 26 33 41 | 05 12 20 28 37 49 | 12345678-01 | 12345078-02 | $6';
+    const slip =
+      'LOTTO 6/49 | 06-JUN/JUI-2026 | 04 09 17 26 33 41 | 05 12 20 28 37 49 | 12345678-01 | 12345078-02 | $6';
     expectDoubt(slip, { field: 'raffleNumbers', index: 0 });
   });
 
@@ -56,6 +61,11 @@ describe('misread numbers', () => {
     const { reading, corrections } = parsePage(pageOf(MAX.replace('04 09', 'O4 O9')));
     expect(reading).toEqual(read(MAX));
     expect(corrections).toEqual(Array(2).fill({ row: FIRST_LINE, from: 'O', to: '0' }));
+  });
+
+  it('takes a 5 for the dollar sign only when the slip then adds up', () => {
+    expect(read(MAX.replace('$7.00', '57.00'))).toEqual(read(MAX));
+    expectDoubt(MAX.replace('$7.00', '$57.00'), { cause: 'totalDisagrees' });
   });
 
   it('asks about a less certain look-alike', () => {
@@ -87,19 +97,28 @@ describe('what may be missing', () => {
   });
 
   it('wants a Gold Ball number for each play', () => {
-    expectDoubt('LOTTO 6/49 | 06-JUN/JUI-2026 | 04 09 17 26 33 41 | $3', { field: 'raffleNumbers', cause: 'missing' });
+    expectDoubt('LOTTO 6/49 | 06-JUN/JUI-2026 | 04 09 17 26 33 41 | $3', {
+      field: 'raffleNumbers',
+      cause: 'missing',
+    });
   });
 
   it('does not trust the price of a free play that has unread ink among its lines', () => {
     const page = pageOf(SLIPS['OLG free play with a paid Encore'][0]);
-    const { reading } = parsePage({ ...page, warnings: [{ kind: 'unreadInk', beforeRow: 5 }, { kind: 'dark' }] });
+    const { reading } = parsePage({
+      ...page,
+      warnings: [{ kind: 'unreadInk', beforeRow: 5 }, { kind: 'dark' }],
+    });
     expect(reading).toMatchObject({ status: 'needsReview', tip: 'moreLight' });
   });
 });
 
 describe('the game and the region', () => {
   it('does not choose between twins without a price', () => {
-    expectDoubt(`MAX | FRI MAR06 26 | ${MAX_ROWS} | EXTRA NOT ENTERED`, { field: 'gameCode', cause: 'ambiguous' });
+    expectDoubt(`MAX | FRI MAR06 26 | ${MAX_ROWS} | EXTRA NOT ENTERED`, {
+      field: 'gameCode',
+      cause: 'ambiguous',
+    });
   });
 
   it("uses the player's region only when the paper shows none", () => {
@@ -119,7 +138,11 @@ describe('several views of a row', () => {
   const view = (text, confidence) => ({ text, confidences: [...text].map(() => confidence) });
   function withViews(first, ...otherViews) {
     const page: Page = pageOf(MAX);
-    page.rows[FIRST_LINE] = { ...first, otherViews, area: { left: 0.25, top: 0.25, width: 0.5, height: 0.125 } };
+    page.rows[FIRST_LINE] = {
+      ...first,
+      otherViews,
+      area: { left: 0.25, top: 0.25, width: 0.5, height: 0.125 },
+    };
     return parsePage(page);
   }
   const [right, wrong] = ['04 09 17 26 33 41 48', '04 09 17 28 33 41 48'];
@@ -127,7 +150,14 @@ describe('several views of a row', () => {
   it('asks again for a faint row, and only for it', () => {
     const { reading, secondLook } = withViews(view(right, 0.85));
     expect(reading.doubts).toEqual([
-      { ticketIndex: 0, field: 'lines', index: 0, cause: 'unclear', raw: right, area: { left: 0.25, top: 0.25, width: 0.5, height: 0.125 } },
+      {
+        ticketIndex: 0,
+        field: 'lines',
+        index: 0,
+        cause: 'unclear',
+        raw: right,
+        area: { left: 0.25, top: 0.25, width: 0.5, height: 0.125 },
+      },
     ]);
     expect(secondLook).toEqual([FIRST_LINE]);
   });
@@ -138,12 +168,16 @@ describe('several views of a row', () => {
   });
 
   it('stays in doubt when sure views differ', () => {
-    expect(withViews(view(wrong, 0.99), view(right, 0.99), view(wrong, 0.99)).reading.status).toBe('needsReview');
+    expect(withViews(view(wrong, 0.99), view(right, 0.99), view(wrong, 0.99)).reading.status).toBe(
+      'needsReview',
+    );
   });
 });
 
 it('tells papers apart without giving away the serial', () => {
-  const [one, again, other] = [MAX, MAX.replace(/-(?=\d{4}-)/g, ' - '), MAX.replace('07890', '07891')].map((slip) => read(slip));
+  const [one, again, other] = [MAX, MAX.replace(/-(?=\d{4}-)/g, ' - '), MAX.replace('07890', '07891')].map(
+    (slip) => read(slip),
+  );
   expect(one.paperId).toMatch(/^[0-9a-f]{8}$/);
   expect(again.paperId).toBe(one.paperId);
   expect(other.paperId).not.toBe(one.paperId);

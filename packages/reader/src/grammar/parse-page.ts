@@ -4,6 +4,7 @@ import { paperIdOf } from './rows/serials.ts';
 import { refusalOf } from './slip/refusal.ts';
 import { readSlip, type Slip } from './slip/slip.ts';
 import { type Found, vote } from './slip/vote.ts';
+import { costOf } from './tickets/cross-checks.ts';
 import { inferTickets } from './tickets/infer.ts';
 import type { Correction, Page, ParsedPage, ParseOptions } from './types.ts';
 
@@ -48,6 +49,17 @@ function correctionsOf(slip: Slip): Correction[] {
 /** Turns the text of a photo into tickets, and says how far each field can be trusted. */
 export function parsePage(page: Page, options: ParseOptions = {}): ParsedPage {
   const slip = readSlip(page);
+  const parsed = parseSlip(slip, options);
+  if (!slip.totalLessSign || addsUp(parsed)) return parsed;
+  const retried = parseSlip({ ...slip, totalCents: slip.totalLessSign }, options);
+  return addsUp(retried) ? retried : parsed;
+}
+
+function addsUp({ reading }: ParsedPage): boolean {
+  return costOf(reading.tickets) === reading.totalCents;
+}
+
+function parseSlip(slip: Slip, options: ParseOptions): ParsedPage {
   const refusal = refusalOf(slip);
   if (refusal) {
     const tip = refusal === 'noTicketSeen' ? tipFor([], slip.warnings) : undefined;
@@ -86,7 +98,7 @@ export function parsePage(page: Page, options: ParseOptions = {}): ParsedPage {
       status: isReady ? 'ready' : 'needsReview',
       tickets,
       confidence: Math.min(isReady ? 1 : DOUBTED, ...sources.map(({ confidence }) => confidence)),
-      doubts: doubts.map((doubt) => located(doubt, sources, page, slip)),
+      doubts: doubts.map((doubt) => located(doubt, sources, slip)),
       engine: 'embedded',
       ...(!isReady && { tip: tipFor(doubts, slip.warnings) }),
       ...paperOf(slip),

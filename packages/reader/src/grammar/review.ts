@@ -1,7 +1,7 @@
 import type { Doubt, PhotoArea, RetakeTip } from '@lotto/core';
 import type { Slip } from './slip/slip.ts';
 import { FIRM } from './slip/vote.ts';
-import type { FieldSource, Page, PictureWarning } from './types.ts';
+import type { FieldSource, PictureWarning } from './types.ts';
 
 /** The most that a doubted field, or a reading with one, can score. */
 export const DOUBTED = 0.6;
@@ -51,9 +51,9 @@ function rowsBehind(doubt: Doubt, sources: FieldSource[]): number[] {
 }
 
 /** Adds where on the photo the field is, and how it was read. */
-export function located(doubt: Doubt, sources: FieldSource[], page: Page, slip: Slip): Doubt {
+export function located(doubt: Doubt, sources: FieldSource[], slip: Slip): Doubt {
   const indexes = rowsBehind(doubt, sources);
-  const areas = indexes.flatMap((index) => page.rows[index]?.area ?? []);
+  const areas = indexes.flatMap((index) => slip.rows[index]?.area ?? []);
   // Whoever holds the serial can claim the prize, so a row that has it is never quoted.
   const [only, another] = indexes.flatMap((index) => slip.rows[index] ?? []);
   const isQuotable = only && !another && !only.views.some((view) => view.serial);

@@ -17,18 +17,25 @@ export interface PrintedDate {
 
 const DAY = `(?<day>${DIGIT}?${DIGIT})(?:ER|ST|ND|RD|TH)?`;
 const LONG_YEAR = `[2Z] ?[0O] ?[0-4OIZ] ?${DIGIT}`;
-const SHORT_YEAR = `[1-3Z]${DIGIT}`;
+/** Never `20`, which is what is left of a year that was cut short. */
+const SHORT_YEAR = `(?![2Z][0O])[1-3Z]${DIGIT}`;
 const GAP = '[ ,./-]{0,3}';
 const MONTH = `(?<month>${MONTH_NAME}(?: ?/ ?${MONTH_NAME})?)`;
 
 /** Tried in this order, since `MAR 2026` alone could be the 20th of March. */
 const PATTERNS = [
-  `(?<![\\d-])(?<year>${LONG_YEAR}) ?[-/.] ?(?<month>${DIGIT}{2}) ?[-/.]? ?(?<day>${DIGIT}{2})(?!\\d)`,
+  `(?<!\\d-?)(?<year>${LONG_YEAR}) ?[-/.] ?(?<month>${DIGIT}{2}) ?[-/.]? ?(?<day>${DIGIT}{2})(?!\\d)`,
   `(?<!\\d)(?<year>${LONG_YEAR})[-/]${MONTH}[-/]${DAY}(?!\\d)`,
   `(?<!\\d|FR)${DAY}${GAP}(?<month>[A-Z0][A-Z0135/. ]{1,20}?)${GAP}(?<year>${LONG_YEAR})(?!\\d)`,
-  `${MONTH}${GAP}${DAY}${GAP}(?<year>${LONG_YEAR})(?!\\d)`,
+  `${MONTH}${GAP}${DAY}(?<![ ,./-]\\d(?=\\d))${GAP}(?<year>${LONG_YEAR})(?!\\d)`,
   `(?<!(?<!FR)\\d[ -]?)${MONTH}[ .]{0,2}${DAY}[ ,.'/]{0,2}(?<year>${SHORT_YEAR})(?!\\d)`,
   `(?<!\\d)${DAY}${GAP}${MONTH}${GAP}(?<year>${SHORT_YEAR})(?!\\d)`,
+].map((source) => new RegExp(source));
+
+const SHORT_STARTS = [
+  `${MONTH}[ .]{0,2}(?<day>\\d\\d?) ?(?:-|TO|AU)(?= *$)`,
+  `(?<![\\d/-])(?<day>\\d\\d?)(?:ER)? ?${MONTH} ?(?:-|TO|AU)(?= *$)`,
+  '(?<=DU ?|FROM ?)(?<day>\\d\\d?)(?:ER)? ?(?:TO|AU)(?= *$)',
 ].map((source) => new RegExp(source));
 
 const ALL_DIGITS = /(?<![\d/.-])(\d\d?)([/.-])(\d\d?)\2(20\d\d|\d\d)(?![\d/.]|-\d\d(?![/.]))/;
@@ -61,6 +68,12 @@ function calendarDay(year: number, month: number, day: number): Day[] {
 
 type DateCore = Pick<PrintedDate, 'days' | 'confidence' | 'fixes'>;
 
+/** Dashed dates pad their day, and `FEB 2026` is more likely a date that lost its day than the 20th. */
+function mayLackDigit({ 0: printed, input, index }: RegExpExecArray): boolean {
+  const hasWeekday = WEEKDAYS.some((names) => names.test(input.slice(0, index)));
+  return !hasWeekday && /^\d ?-|^\d ?[A-Z]+ ?\/|^\D+20\d\d$/.test(printed);
+}
+
 function readNamedParts(text: RowText, match: RegExpExecArray): DateCore | undefined {
   const [day, year] = [text.digits(spanOf(match, 'day')), text.digits(spanOf(match, 'year'))];
   if (!/\d/.test(match.groups?.day ?? '')) return undefined;
@@ -72,7 +85,7 @@ function readNamedParts(text: RowText, match: RegExpExecArray): DateCore | undef
   const monthConfidence = numeric?.confidence ?? (fragile ? text.confidence(spanOf(match, 'month')) : 1);
   return {
     days: months.flatMap((month) => calendarDay(Number(year.digits), month, Number(day.digits))),
-    confidence: Math.min(day.confidence, year.confidence, monthConfidence),
+    confidence: mayLackDigit(match) ? 0 : Math.min(day.confidence, year.confidence, monthConfidence),
     fixes: [...day.fixes, ...(numeric?.fixes ?? []), ...year.fixes],
   };
 }
@@ -103,14 +116,33 @@ function withWeekday(text: RowText, match: RegExpExecArray, core?: DateCore): Pr
   return date;
 }
 
+/** The start of a range that shares its end's year, or its month too: `du 7 au 17 octobre 2026`. */
+function takeShortStart(text: RowText, end: PrintedDate): PrintedDate[] {
+  const [last, another] = end.days;
+  if (!last || another) return [];
+  const [year = 0, lastMonth = 0] = last.split('-').map(Number);
+  return SHORT_STARTS.flatMap((pattern) =>
+    text.take(pattern, (match) => {
+      if (match.index > end.at) return undefined;
+      const { digits, confidence, fixes } = text.digits(spanOf(match, 'day'));
+      const months = match.groups?.month ? readMonth(match.groups.month).months : [lastMonth];
+      const days = months.flatMap((month) =>
+        calendarDay(month > lastMonth ? year - 1 : year, month, Number(digits)),
+      );
+      return withWeekday(text, match, { days, confidence: Math.min(confidence, end.confidence), fixes });
+    }),
+  );
+}
+
 /** Takes out every date of a row, left to right. */
 export function takeDates(text: RowText): PrintedDate[] {
-  return [
+  const dates = [
     ...PATTERNS.flatMap((pattern) =>
       text.take(pattern, (match) => withWeekday(text, match, readNamedParts(text, match))),
     ),
     ...text.take(ALL_DIGITS, (match) => withWeekday(text, match, readAllDigits(text, match))),
   ].sort((a, b) => a.at - b.at);
+  return dates[0] ? [...takeShortStart(text, dates[0]), ...dates] : [];
 }
 
 const DATE_REMNANT = new RegExp(

@@ -52,7 +52,8 @@ function takeRaffleNumbers(text: RowText, section: Section): EntriesRead | undef
   };
   const numbers = text.take(RAFFLE_NUMBER, read);
   if (section === 'raffle') numbers.push(...text.take(UNDASHED_RAFFLE_NUMBER, read));
-  if (section === 'raffle' || numbers.length > 0) numbers.push(...text.take(RANGE_END, read));
+  if (numbers.length > 0 || (section === 'raffle' && text.rest.includes('-')))
+    numbers.push(...text.take(RANGE_END, read));
   return numbers.length > 0 ? combine({ kind: 'raffle', numbers }, parts) : undefined;
 }
 

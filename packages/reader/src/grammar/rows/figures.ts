@@ -5,10 +5,15 @@ export interface Figure extends Omit<Digits, 'digits'> {
   value: number;
 }
 
+export interface Amount extends Figure {
+  /** A dollar sign was read, so none of the digits is one. */
+  isSigned: boolean;
+}
+
 const PHONE =
   /(?<![\d-])(?:1[ -]?)?\(?8(?:00|33|44|55|66|77|88)\)?[ .-]\d{3}[ .-]\d{4}(?![\d-])|1-8\d\d-[\dA-Z-]{7,}/;
 const TIME =
-  /(?<!\d)[0-2O]?\d ?(?:: ?[0-5O]\d(?: ?[:.] ?[0-5O]\d)?|H ?[0-5]\d)(?!\d)(?: ?[AP]\.?M\.?)?(?: ?[EPMCA][SD]?T\b)?/;
+  /(?:(?<!\d)|(?<=20\d\d)(?=\d\d:))[0-2O]?\d ?(?:: ?[0-5O]\d(?: ?[:.] ?[0-5O]\d)?|H ?[0-5]\d)(?!\d)(?: ?[AP]\.?M\.?)?(?: ?[EPMCA][SD]?T\b)?/;
 const DRAW_TIME = /^(?:10 ?: ?30|22 ?[:H] ?30)(?! ?[:.] ?\d)/;
 /** Terminal, store and draw numbers. */
 const CODE =
@@ -22,6 +27,7 @@ const AMOUNTS = [
   `(?<![\\d,.])${DOLLARS} ?\\$`,
   `(?<![\\d,.])S?(?<dollars>\\d{1,2},\\d{3}|\\d{1,5}) ?[.,] ?${CENTS}(?![.,]?\\d)(?! \\d)S?`,
   '^ *S ?(?<dollars>\\d{1,4}) *$',
+  '(?<=(?:T[O0]TAL|PRICE|COST)[ :.]*)S? ?(?<dollars>\\d{1,5}) *$',
 ].map((source) => new RegExp(source));
 
 const DRAWS = '(?:[DO0]RAW|T[I1L]RAGE)';
@@ -38,7 +44,7 @@ export function dropDistractors(text: RowText): { timeOfSale: boolean } {
 }
 
 /** Takes out every sum of money, as cents. */
-export function takeAmounts(text: RowText): Figure[] {
+export function takeAmounts(text: RowText): Amount[] {
   return AMOUNTS.flatMap((pattern) =>
     text.take(pattern, (match) => {
       if (!/[\dO]/.test(match.groups?.dollars ?? '')) return undefined;
@@ -47,6 +53,7 @@ export function takeAmounts(text: RowText): Figure[] {
       return {
         value: Number(dollars.digits) * 100 + Number(cents.digits),
         confidence: dollars.confidence,
+        isSigned: /[$S]/.test(match[0]),
         fixes: [...dollars.fixes, ...cents.fixes],
       };
     }),

@@ -22,16 +22,12 @@ const SPELLINGS = MONTHS.map(([english = [], french = []]) => [
   ...english.flatMap((en) => french.flatMap((fr) => [`${en}/${fr}`, `${fr}/${en}`])),
 ]);
 
+const LOOK_ALIKES: Record<string, string> = { O: '[O0]', I: '[I1]', S: '[S5]', J: '[J3]', V: '[VW]' };
+
 /** Any month's name in one language, for use in patterns. */
 export const MONTH_NAME = `(?:${[...new Set(MONTHS.flat(2))]
   .sort((a, b) => b.length - a.length)
-  .map((name) =>
-    name
-      .replace(/O/g, '[O0]')
-      .replace(/I/g, '[I1]')
-      .replace(/S/g, '[S5]')
-      .replace(/^J(?=U)/, '[J3]'),
-  )
+  .map((name) => [...name].map((letter) => LOOK_ALIKES[letter] ?? letter).join(' ?'))
   .join('|')})`;
 
 export interface MonthReading {
@@ -47,6 +43,7 @@ export function readMonth(printed: string): MonthReading {
     .replace(/1/g, 'I')
     .replace(/5/g, 'S')
     .replace(/3/g, 'J')
+    .replace(/W/g, 'V')
     .replace(/[ .]/g, '');
   const distances = SPELLINGS.map((names) => Math.min(...names.map((name) => distance(name, text))));
   const nearest = Math.min(...distances);

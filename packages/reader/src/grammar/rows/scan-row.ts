@@ -1,6 +1,7 @@
+import type { PhotoArea } from '@lotto/core';
 import type { RowView, TextRow } from '../types.ts';
 import { hasDateRemnant, type PrintedDate, takeDates } from './dates.ts';
-import { dropDistractors, type Figure, takeAmounts, takeDrawCount } from './figures.ts';
+import { type Amount, dropDistractors, type Figure, takeAmounts, takeDrawCount } from './figures.ts';
 import { looksLikePlay } from './numbers.ts';
 import { countOf, RowText } from './row-text.ts';
 import { type Serial, takeSerial } from './serials.ts';
@@ -18,7 +19,7 @@ export interface ScannedView {
   dates: PrintedDate[];
   dateRemnant: boolean;
   timeOfSale: boolean;
-  amounts: Figure[];
+  amounts: Amount[];
   drawCount?: Figure;
   serial?: Serial;
 }
@@ -26,6 +27,7 @@ export interface ScannedView {
 export interface ScannedRow {
   index: number;
   raw: string;
+  area?: PhotoArea;
   views: ScannedView[];
   /** Known words anywhere in the row. */
   words: Set<Word>;
@@ -68,7 +70,7 @@ export function scanRow(row: TextRow, index: number): ScannedRow {
   const wordsOf = (chosen: ScannedView[]): Set<Word> => new Set(chosen.flatMap((view) => [...view.words]));
   const words = wordsOf(views);
   const labels = wordsOf(words.has('advert') ? [] : views.filter((view) => !view.isProse));
-  return { index, raw: row.text, views, words, labels };
+  return { index, raw: row.text, area: row.area, views, words, labels };
 }
 
 export function hasAny(found: ReadonlySet<Word>, ...words: Word[]): boolean {

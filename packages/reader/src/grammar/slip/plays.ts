@@ -52,14 +52,21 @@ function holdsPlay(row: ScannedRow | undefined): boolean {
   return row?.views.some(({ text }) => looksLikePlay(text.rest.replace(/\D/g, '').slice(0, 10))) ?? false;
 }
 
+/** Its digits are something other than a damaged entry. */
+function isAccountedFor({ words, views }: ScannedRow): boolean {
+  return (
+    hasAny(words, 'printed', 'sold', 'total', 'sysid') ||
+    views.some((view) => view.dates.length + view.amounts.length > 0 || view.serial || view.drawCount)
+  );
+}
+
 function entriesOf(row: ScannedRow, context: RowContext, besideLine: boolean): Found<Entries> | undefined {
   const views = row.views.filter((view) => !view.isProse);
   const found = vote(
     row.index,
     views.map(({ text }) => takeEntries(text, context)),
   );
-  if (found || row.views.some((view) => view.dates.length > 0 || view.serial || view.amounts.length > 0))
-    return found;
+  if (found || isAccountedFor(row)) return found;
   const value = views.map(({ text }) => salvageEntries(text, context, besideLine)).find(Boolean);
   return value && { value, row: row.index, confidence: 0, fixes: [] };
 }

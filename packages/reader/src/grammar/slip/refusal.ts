@@ -35,7 +35,12 @@ export function refusalOf(slip: Slip): RefusalCause | undefined {
   if (words.has('foreign') && (!region.isCanadian || (isTitled('foreign') && !isNamed)))
     return 'foreignTicket';
   if (isTitled('otherGame') && !isNamed) return 'noTicketSeen';
-  if (isTitled('results') || (!isSale && hasAny(labels, 'results', 'bonus'))) return 'resultsPrintout';
+  if (
+    isTitled('results') ||
+    (!isSale && rows.slice(0, firstLineRow).some((row) => row.words.has('results'))) ||
+    (!isSale && hasAny(labels, 'results', 'bonus'))
+  )
+    return 'resultsPrintout';
   if (isTitled('validation') || (!isSale && labels.has('validation'))) return 'receipt';
   if (words.has('notATicket')) return hasLines && !isSale ? 'resultsPrintout' : 'receipt';
   if (!region.isCanadian && hasForeignLine(slip)) return 'foreignTicket';

@@ -7,6 +7,8 @@ import { readTerms, type Terms } from './terms.ts';
 
 /** The longest slip sold has about 70 rows. */
 const MOST_ROWS = 200;
+/** A hidden row doubles the step between its neighbours; a large logo lengthens it by less. */
+const ROOM_FOR_A_ROW = 1.6;
 
 /** What the paper says, before it is known which games it holds. */
 export interface Slip extends Plays, Terms {
@@ -36,4 +38,20 @@ export function hasUnreadInk(slip: Slip, firstRow = 0, lastRow = slip.rows.lengt
     (warning) =>
       warning.kind === 'unreadInk' && warning.beforeRow >= firstRow && warning.beforeRow <= lastRow,
   );
+}
+
+/** How far a row's centre is from that of the row above, as a fraction of the photo. */
+function stepDownTo({ rows }: Slip, row: number): number | undefined {
+  const [above, own] = [rows[row - 1]?.area, rows[row]?.area];
+  if (!above || !own) return undefined;
+  return Math.hypot(
+    own.left + own.width / 2 - above.left - above.width / 2,
+    own.top + own.height / 2 - above.top - above.height / 2,
+  );
+}
+
+/** There is room for another row above this one, which a thumb or glare may hide. */
+export function hasGapAbove(slip: Slip, row: number): boolean {
+  const [above, below] = [stepDownTo(slip, row), stepDownTo(slip, row + 1)];
+  return above !== undefined && below !== undefined && above > below * ROOM_FOR_A_ROW;
 }

@@ -1,6 +1,6 @@
 import type { Day } from '@lotto/core';
 import type { PrintedDate } from '../rows/dates.ts';
-import { hasAny, type ScannedRow } from '../rows/scan-row.ts';
+import { hasAny, type ScannedRow, type ScannedView } from '../rows/scan-row.ts';
 import { type Found, preferring, vote } from './vote.ts';
 
 /** When the slip plays and what it cost. */
@@ -10,8 +10,11 @@ export interface Terms {
   soldOn?: Day;
   drawCount?: Found<number>;
   totalCents?: Found<number>;
+  /** The total if its first digit, a 5, is really its dollar sign. */
+  totalLessSign?: Found<number>;
 }
 
+const showsSign = (view: ScannedView): boolean => view.amounts.some((amount) => amount.isSigned);
 const holdsDate = (row: ScannedRow): boolean => row.views.some((view) => view.dates.length > 0);
 const speaksOfDraws = (row: ScannedRow): boolean => hasAny(row.words, 'draw', 'tirage', 'from', 'through');
 
@@ -44,21 +47,28 @@ function datesOf({ index, views }: ScannedRow): Found<PrintedDate>[] {
   });
 }
 
-function totalOf(rows: ScannedRow[]): Found<number> | undefined {
+function totalOf(rows: ScannedRow[]): Pick<Terms, 'totalCents' | 'totalLessSign'> {
   const amounts = rows.flatMap((row) => {
     const isLabelled = hasAny(row.words, 'total', 'prixDuBillet');
-    const views = row.views.filter((view) => isLabelled || !view.isProse);
+    const views = preferring(
+      row.views.filter((view) => isLabelled || !view.isProse),
+      showsSign,
+    );
     const largest = views.map(({ amounts }) => [...amounts].sort((a, b) => b.value - a.value)[0]);
     const isPrize =
       hasAny(row.words, 'advert') || (!isLabelled && hasAny(row.words, 'goldBall', 'guaranteed'));
     return isPrize ? [] : (vote(row.index, largest) ?? []);
   });
   // Any other amount is the price of a part.
-  return amounts.sort((a, b) => b.value - a.value)[0];
+  const [totalCents] = amounts.sort((a, b) => b.value - a.value);
+  const [, rest] = /^5([1-9]\d{2,})$/.exec(`${totalCents?.value}`) ?? [];
+  if (!totalCents || !rest || rows[totalCents.row]?.views.some(showsSign)) return { totalCents };
+  const fixes = [...totalCents.fixes, { from: '5', to: '$' }];
+  return { totalCents, totalLessSign: { ...totalCents, value: Number(rest), fixes } };
 }
 
 export function readTerms(rows: ScannedRow[]): Terms {
-  const terms: Terms = { dates: [], totalCents: totalOf(rows) };
+  const terms: Terms = { dates: [], ...totalOf(rows) };
   for (const row of rows) {
     const above = rows[row.index - 1];
     const dates = datesOf(row);

@@ -6,7 +6,7 @@ import { layoutsOf, type Part } from './layouts.ts';
 import { type Schedule, scheduleFor } from './schedule.ts';
 
 /** A faint total could be misread into agreeing with a slip that lacks a line. */
-const LEGIBLE_TOTAL = 0.6;
+const LEGIBLE_TOTAL = 0.5;
 
 function guessesAt(slip: Slip, region: Region | undefined): Guess[] {
   const marked = slip.addOns.filter((addOn) => !isUnmarked(addOn));

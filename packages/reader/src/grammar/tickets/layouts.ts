@@ -58,7 +58,10 @@ export function layoutsOf(slip: Slip, region: Region | undefined): Layout[] {
   const hasLogoAbove = named.length > 0 || gamesHintedBy(aboveLastLine).length > 0;
   const singles = partsFor(lines, hasLogoAbove ? aboveLastLine : rows, region);
   const [first, second] = singles;
-  const sharesLines = gamesNamedBy(rows.slice(0, lines[0]?.row)).length === 2;
+  // Logos further apart may have had a line between them.
+  const sharesLines = rows
+    .slice(0, lines[0]?.row)
+    .some(({ index }) => gamesNamedBy(rows.slice(Math.max(0, index - 1), index + 1)).length === 2);
   const layouts = [
     ...singles.map((part) => [part]),
     ...twoGameLayouts(slip, region),

@@ -8,7 +8,8 @@ import {
   TICKET_LIMITS,
 } from '@lotto/core';
 import type { PrintedDate } from '../rows/dates.ts';
-import { hasUnreadInk, type Slip } from '../slip/slip.ts';
+import { hasAny } from '../rows/scan-row.ts';
+import { hasGapAbove, hasUnreadInk, type Slip } from '../slip/slip.ts';
 import { FIRM, type Found } from '../slip/vote.ts';
 
 /** A ticket is sold for the next draw, or one soon after. */
@@ -76,14 +77,20 @@ function mayHaveLostDate(slip: Slip, run: Run, row: number): boolean {
   const near = slip.rows.filter(
     ({ index }) => Math.abs(index - row) <= 1 || index < (slip.lines[0]?.row ?? 0),
   );
-  if (near.some(({ views }) => views.every((view) => view.dateRemnant && !view.words.has('advert'))))
-    return true;
+  const unlabelled = near.filter(({ words }) => !hasAny(words, 'advert', 'printed', 'sold', 'expiry'));
+  if (unlabelled.some(({ views }) => views.every((view) => view.dateRemnant))) return true;
   if (run.count === 1 || slip.dates.length > 1) return false;
   const [above, own] = [slip.rows[row - 1], slip.rows[row]];
   const aboveIsKnown =
     !above || above.words.size > 0 || above.views.some((view) => view.drawCount || view.serial);
-  const holdsMore = own?.views.every(({ text }) => /\d.*\d/.test(text.rest)) || own?.words.has('through');
-  return !aboveIsKnown || Boolean(holdsMore) || above?.words.has('through') || hasUnreadInk(slip, row, row);
+  const holdsMore = own?.views.every(({ text }) => /\d|^ *-/.test(text.rest)) || own?.words.has('through');
+  return (
+    !aboveIsKnown ||
+    Boolean(holdsMore) ||
+    above?.words.has('through') ||
+    hasUnreadInk(slip, row, row) ||
+    hasGapAbove(slip, row)
+  );
 }
 
 function doubtAbout(slip: Slip, run: Run, dates: Dates, today: Day | undefined): DoubtCause | undefined {
