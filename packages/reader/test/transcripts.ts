@@ -129,6 +129,17 @@ export const SLIPS = {
       }),
     ],
   ],
+  'BCLC 6/49 combination known by its price, with an Extra that looks like a date': [
+    `649 | Sat Jun 06, 2026 | Line 1: 04 09 17 26 33 41 48 | Gold Ball Draw No. 12345678-01 - 12345678-07 | extra |
+     02-11-26- 48-YES | $22.00 | Tonight $20M`,
+    [
+      ticket('L649', 'BC', '2026-06-06', [MAX_LINES[0]], {
+        combination: true,
+        raffleNumbers: raffle('12345678', 7),
+        addOns: [set('BCEXTRA', [2, 11, 26, 48])],
+      }),
+    ],
+  ],
   'BCLC BC/49 combination of five, over a range with no count': [
     'BC/49 | FROM Sep 9, 2026 TO Sep 16, 2026 | 04 09 17 26 33 | extra 18 42 67 93 NO | TOTAL | $132.00',
     [

@@ -96,6 +96,14 @@ describe('what may be missing', () => {
     expectDoubt(slip.replace('TWIST', ''), { field: 'lines' });
   });
 
+  it('does not take lines cut short for a combination play', () => {
+    const { tickets } = expectDoubt('ONTARIO 49 | 06-JUN/JUI-2026 | 09 17 26 33 41 | $1.00', {
+      field: 'lines',
+      index: 0,
+    });
+    expect(tickets[0].combination).toBeUndefined();
+  });
+
   it('wants a Gold Ball number for each play', () => {
     expectDoubt('LOTTO 6/49 | 06-JUN/JUI-2026 | 04 09 17 26 33 41 | $3', {
       field: 'raffleNumbers',

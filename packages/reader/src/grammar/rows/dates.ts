@@ -38,7 +38,9 @@ const SHORT_STARTS = [
   '(?<=DU ?|FROM ?)(?<day>\\d\\d?)(?:ER)? ?(?:TO|AU)(?= *$)',
 ].map((source) => new RegExp(source));
 
-const ALL_DIGITS = /(?<![\d/.-])(\d\d?)([/.-])(\d\d?)\2(20\d\d|\d\d)(?![\d/.]|-\d\d(?![/.]))/;
+/** Three numbers and no fourth, which would make them a BC Extra. */
+const ALL_DIGITS =
+  /(?<![\d/.]|\d ?- ?)(\d\d?)([/.-])(\d\d?)\2(20\d\d|[0-3]\d)(?![\d/.]|[ -]+\d\d(?![\d/.]|-\d))/;
 
 /** From Sunday, in English and French. */
 const WEEKDAYS = [

@@ -29,7 +29,7 @@ export interface RowContext {
 }
 
 const QUICK_PICK_MARK = /[QO09G] ?P(?![A-Z])|(?<![A-Z])(?:Q[FR]|ME|IP)(?![A-Z])/;
-const LINE_LABEL = /^ *(?:\d\d? ?\)|\d[.:] (?=\d\d))/;
+const LINE_LABEL = /^[ A-Z#]*(?:\d\d? ?\)|(?<![A-Z])\d ?[.:] +(?=\d\d))/;
 const GRAND_NUMBER = /(?<![A-Z])(?:G ?[NM]|NG|[6C]N)[ :.#-]{0,3}(?<number>[0O]? ?[1-7IL])(?!\w)/;
 const RAFFLE_NUMBER = new RegExp(
   `(?<![\\d])(?<stem>(?:A ?|${DIGIT})${DIGIT}{3} ?${DIGIT}{4}) ?[-.] ?(?<suffix>${DIGIT}{2})(?!\\d)`,

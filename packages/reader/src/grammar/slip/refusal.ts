@@ -27,7 +27,8 @@ export function refusalOf(slip: Slip): RefusalCause | undefined {
   const isNamed = gamesNamedBy(rows).length > 0;
   const hasLines = slip.lines.some(({ confidence }) => confidence > 0);
   // The small print of a real ticket speaks of results and validation, but also has a price and plays.
-  const isSale = hasLines && slip.totalCents !== undefined;
+  const isPicked = hasAny(words, 'quickPick', 'miseEclair', 'instaPik');
+  const isSale = hasLines && (slip.totalCents !== undefined || isPicked);
   const firstLineRow = slip.lines[0]?.row ?? rows.length;
   const isTitled = (word: Word): boolean => rows.slice(0, firstLineRow).some((row) => row.labels.has(word));
 
@@ -38,16 +39,16 @@ export function refusalOf(slip: Slip): RefusalCause | undefined {
   if (
     isTitled('results') ||
     (!isSale && rows.slice(0, firstLineRow).some((row) => row.words.has('results'))) ||
-    (!isSale && hasAny(labels, 'results', 'bonus'))
+    (!isSale && hasAny(labels, 'results', 'resultsHint'))
   )
     return 'resultsPrintout';
-  if (isTitled('validation') || (!isSale && labels.has('validation'))) return 'receipt';
+  if (isTitled('validation') || (!isSale && hasAny(labels, 'validation', 'validationHint'))) return 'receipt';
   if (words.has('notATicket')) return hasLines && !isSale ? 'resultsPrintout' : 'receipt';
   if (!region.isCanadian && hasForeignLine(slip)) return 'foreignTicket';
   if (hasLines) return undefined;
 
   const pricedRows = rows.filter((row) => row.views.some((view) => view.amounts.length > 0));
-  if (pricedRows.length >= 3 || words.has('receipt')) return 'receipt';
+  if (!isPicked && (pricedRows.length >= 3 || words.has('receipt'))) return 'receipt';
   if (words.has('loyalty')) return 'noTicketSeen';
   const hints = [
     gamesHintedBy(rows).length > 0,

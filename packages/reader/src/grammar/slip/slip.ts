@@ -32,6 +32,10 @@ export function readSlip(page: Page): Slip {
   };
 }
 
+export function isCutOff(slip: Slip): boolean {
+  return slip.warnings.some(({ kind }) => kind === 'cutOff');
+}
+
 /** There is ink that gave no text just above one of these rows. */
 export function hasUnreadInk(slip: Slip, firstRow = 0, lastRow = slip.rows.length): boolean {
   return slip.warnings.some(

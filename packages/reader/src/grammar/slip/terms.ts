@@ -14,6 +14,8 @@ export interface Terms {
   totalLessSign?: Found<number>;
 }
 
+/** A lost decimal mark makes an amount longer, so length must not sway the vote. */
+const sameLength = (cents: number): string => `${cents}`.padStart(8, '0');
 const showsSign = (view: ScannedView): boolean => view.amounts.some((amount) => amount.isSigned);
 const holdsDate = (row: ScannedRow): boolean => row.views.some((view) => view.dates.length > 0);
 const speaksOfDraws = (row: ScannedRow): boolean => hasAny(row.words, 'draw', 'tirage', 'from', 'through');
@@ -57,7 +59,7 @@ function totalOf(rows: ScannedRow[]): Pick<Terms, 'totalCents' | 'totalLessSign'
     const largest = views.map(({ amounts }) => [...amounts].sort((a, b) => b.value - a.value)[0]);
     const isPrize =
       hasAny(row.words, 'advert') || (!isLabelled && hasAny(row.words, 'goldBall', 'guaranteed'));
-    return isPrize ? [] : (vote(row.index, largest) ?? []);
+    return isPrize ? [] : (vote(row.index, largest, sameLength) ?? []);
   });
   // Any other amount is the price of a part.
   const [totalCents] = amounts.sort((a, b) => b.value - a.value);

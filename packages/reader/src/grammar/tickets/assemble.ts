@@ -23,6 +23,8 @@ export interface Guess {
   region: Region | undefined;
   addOns: Found<PrintedAddOn>[];
   freePlay: boolean;
+  /** Rows that are all too long or all too short are a combination play. */
+  combination: boolean;
 }
 
 export interface Assembly {
@@ -90,7 +92,7 @@ function assembleTicket(
   );
   const isIrregular =
     rows.length > 0 && rows.every((row) => row.length !== era.pick && row.length === rows[0]?.length);
-  const combination = isIrregular && (part.isNamed || slip.labels.has('combination'));
+  const combination = isIrregular && guess.combination;
   const plays = { gameCode, firstDrawDate, lines: rows, ...(combination && { combination }) };
 
   const printed = raffleNumbersOf(part, guess.layout, slip);

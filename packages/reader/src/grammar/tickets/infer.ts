@@ -1,7 +1,8 @@
 import type { Day, Doubt, MainGameCode, Region } from '@lotto/core';
-import { hasUnreadInk, type Slip } from '../slip/slip.ts';
+import { hasUnreadInk, isCutOff, type Slip } from '../slip/slip.ts';
 import { isUnmarked } from './add-ons.ts';
 import { type Assembly, assemble, type Guess } from './assemble.ts';
+import { costOf } from './cross-checks.ts';
 import { layoutsOf, type Part } from './layouts.ts';
 import { type Schedule, scheduleFor } from './schedule.ts';
 
@@ -13,8 +14,19 @@ function guessesAt(slip: Slip, region: Region | undefined): Guess[] {
   const addOnLists = marked.length < slip.addOns.length ? [slip.addOns, marked] : [marked];
   const freePlays = slip.labels.has('freePlay') ? [true, false] : [false];
   return layoutsOf(slip, region).flatMap((layout) =>
-    addOnLists.flatMap((addOns) => freePlays.map((freePlay) => ({ layout, region, addOns, freePlay }))),
+    addOnLists.flatMap((addOns) =>
+      freePlays.flatMap((freePlay) =>
+        [false, true].map((combination) => ({ layout, region, addOns, freePlay, combination })),
+      ),
+    ),
   );
+}
+
+/** A combination play needs evidence: its name on the paper, or its price. */
+function isPlausible({ guess, tickets }: Assembly, slip: Slip): boolean {
+  if (!guess.combination) return true;
+  const isPriced = slip.totalCents !== undefined && costOf(tickets) === slip.totalCents.value;
+  return tickets.some((ticket) => ticket.combination) && (isPriced || slip.labels.has('combination'));
 }
 
 /** The total's doubts count once, and a second game needs a reason. */
@@ -39,9 +51,9 @@ function gameDoubts(best: Assembly, rivals: Assembly[], slip: Slip): Doubt[] {
 function blindSpots({ guess, tickets }: Assembly, slip: Slip): Doubt[] {
   const doubts: Doubt[] = [];
   const [firstRow = 0, lastRow = 0] = [slip.lines[0]?.row, slip.lines.at(-1)?.row];
-  const isCut = slip.warnings.some(({ kind }) => kind === 'cutOff');
+
   const hasGap = hasUnreadInk(slip, firstRow, lastRow + 1);
-  if ((guess.freePlay && (isCut || hasGap)) || (slip.totalCents?.confidence ?? 1) < LEGIBLE_TOTAL) {
+  if ((guess.freePlay && (isCutOff(slip) || hasGap)) || (slip.totalCents?.confidence ?? 1) < LEGIBLE_TOTAL) {
     doubts.push({ ticketIndex: 0, field: 'lines', cause: 'lineMayBeMissing' });
   }
   if (guess.region === 'BC' && slip.labels.has('extra') && !tickets[0]?.addOns?.length) {
@@ -59,7 +71,9 @@ export function inferTickets(slip: Slip, region: Region | undefined, today: Day 
     schedules.set(gameCode, schedule);
     return schedule;
   };
-  const assemblies = guessesAt(slip, region).map((guess) => assemble(guess, slip, scheduleOf));
+  const assemblies = guessesAt(slip, region)
+    .map((guess) => assemble(guess, slip, scheduleOf))
+    .filter((assembly) => isPlausible(assembly, slip));
   const best = assemblies.reduce((leader, next) => (misfit(next) < misfit(leader) ? next : leader));
   const rivals = assemblies.filter((assembly) => assembly !== best);
   return { ...best, doubts: [...gameDoubts(best, rivals, slip), ...best.doubts, ...blindSpots(best, slip)] };

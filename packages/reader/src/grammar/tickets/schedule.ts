@@ -9,7 +9,7 @@ import {
 } from '@lotto/core';
 import type { PrintedDate } from '../rows/dates.ts';
 import { hasAny } from '../rows/scan-row.ts';
-import { hasGapAbove, hasUnreadInk, type Slip } from '../slip/slip.ts';
+import { hasGapAbove, hasUnreadInk, isCutOff, type Slip } from '../slip/slip.ts';
 import { FIRM, type Found } from '../slip/vote.ts';
 
 /** A ticket is sold for the next draw, or one soon after. */
@@ -89,7 +89,8 @@ function mayHaveLostDate(slip: Slip, run: Run, row: number): boolean {
     Boolean(holdsMore) ||
     above?.words.has('through') ||
     hasUnreadInk(slip, row, row) ||
-    hasGapAbove(slip, row)
+    hasGapAbove(slip, row) ||
+    isCutOff(slip)
   );
 }
 
