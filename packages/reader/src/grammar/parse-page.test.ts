@@ -136,6 +136,12 @@ describe('the game and the region', () => {
     expect(read(MAX, { region: 'ATL' })).toMatchObject({ status: 'ready', tickets: [{ region: 'ON' }] });
   });
 
+  it('does not place an English slip in Québec by its date and serial alone', () => {
+    expectDoubt(`LOTTO MAX | 2026-06-02 | QUICK PICK | ${FOUR_MAX_ROWS} | $6.00 | 5355 7211 7937 6462`, {
+      field: 'region',
+    });
+  });
+
   it('does not pass a slip on which nothing is Canadian', () => {
     const slip = 'QUICK PICK | 04 09 17 26 33 41 QP | 1 DRAW | SAT AUG24 19 | $1.00';
     expectDoubt(slip, { field: 'gameCode' }, { region: 'WEST' });

@@ -73,6 +73,7 @@ export interface RegionEvidence {
 
 function languageClue(words: Set<Word>): Clue {
   const [english, french] = [ENGLISH, FRENCH].map((list) => list.filter((word) => words.has(word)).length);
+  if (english && !french) return { QC: -1 };
   return french && !english ? { QC: Math.min(french, 2) } : {};
 }
 
