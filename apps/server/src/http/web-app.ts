@@ -23,7 +23,7 @@ const CONTENT_POLICY = {
   frameAncestors: ["'none'"],
 };
 
-function asksForPage({ method, url }: FastifyRequest): boolean {
+export function asksForPage({ method, url }: FastifyRequest): boolean {
   return (method === 'GET' || method === 'HEAD') && !/^\/v1\/|^[^?]*\.\w+(\?|$)/.test(url);
 }
 

@@ -1,0 +1,3 @@
+import type { Guard } from './guard-types';
+
+export const guard: Guard | undefined = undefined;

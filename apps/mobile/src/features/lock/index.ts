@@ -1,0 +1,1 @@
+export { LockSection } from './lock-section';

@@ -1,0 +1,2 @@
+export { PremiumSection } from './premium-section';
+export { usePremium } from './status';
