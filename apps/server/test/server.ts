@@ -78,18 +78,16 @@ export async function startTestServer({ env, now, ...options }: TestServerOption
       return { ...(await startSession(userId)), userId };
     },
     async grantPremium(userId: string) {
-      await db
-        .insert(subscriptions)
-        .values({
-          userId,
-          store: 'google',
-          purchaseId: randomUUID(),
-          state: 'active',
-          renews: true,
-          sandbox: true,
-          checkedAt: clock.now(),
-          expiresAt: new Date(clock.now().getTime() + 30 * DAY_MS),
-        });
+      await db.insert(subscriptions).values({
+        userId,
+        store: 'google',
+        purchaseId: randomUUID(),
+        state: 'active',
+        renews: true,
+        sandbox: true,
+        checkedAt: clock.now(),
+        expiresAt: new Date(clock.now().getTime() + 30 * DAY_MS),
+      });
     },
     async close() {
       await server.close();

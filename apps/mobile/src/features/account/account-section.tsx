@@ -4,7 +4,20 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useAccount } from '@/data';
-import { Card, Column, confirm, Divider, Icon, ListRow, Notice, Row, Section, showToast, space, Text } from '@/ui';
+import {
+  Card,
+  Column,
+  confirm,
+  Divider,
+  Icon,
+  ListRow,
+  Notice,
+  Row,
+  Section,
+  showToast,
+  space,
+  Text,
+} from '@/ui';
 import { signOut } from './actions';
 import { PROVIDER_NAMES } from './provider';
 import { SignInButtons } from './sign-in-buttons';
@@ -26,7 +39,14 @@ export function AccountSection(): ReactElement {
 
   const provider = PROVIDER_NAMES[account.provider];
   const askToSignOut = async (): Promise<void> => {
-    if (!(await confirm({ title: t('signOutQuestion'), message: t('signOutEffect'), confirmLabel: t('signOut') }))) return;
+    if (
+      !(await confirm({
+        title: t('signOutQuestion'),
+        message: t('signOutEffect'),
+        confirmLabel: t('signOut'),
+      }))
+    )
+      return;
     await signOut().catch(() => showToast(t('failed')));
   };
   return (
@@ -46,7 +66,13 @@ export function AccountSection(): ReactElement {
         <Divider />
         <ListRow icon={LogOut} label={t('signOut')} onPress={askToSignOut} />
         <Divider />
-        <ListRow danger leads icon={UserX} label={t('deleteAccount')} onPress={() => router.push('/delete-account')} />
+        <ListRow
+          danger
+          leads
+          icon={UserX}
+          label={t('deleteAccount')}
+          onPress={() => router.push('/delete-account')}
+        />
       </Card>
     </Section>
   );

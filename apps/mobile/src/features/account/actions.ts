@@ -15,7 +15,9 @@ const signedInSchema = Joi.object<Omit<Account, 'expired'> & { token: string }>(
   provider: Joi.string().required(),
   token: Joi.string().required(),
 });
-const deletedSchema = Joi.object<{ revokeAppleByHand: boolean }>({ revokeAppleByHand: Joi.boolean().required() });
+const deletedSchema = Joi.object<{ revokeAppleByHand: boolean }>({
+  revokeAppleByHand: Joi.boolean().required(),
+});
 
 /** Outside any screen, since in a browser a sign-in begins on one and ends on another. */
 export const signInAtom = atom<{ busy?: Provider; failure?: Failure }>({});

@@ -24,7 +24,9 @@ export const credentials: Credentials = {
     const pending: Pending = { provider, state: nonce, returnTo: location.pathname };
     sessionStorage.setItem(PENDING_KEY, JSON.stringify(pending));
     // Replaced, since a page kept for the Back button would hold on to the database.
-    location.replace(`${authorizeUrl}&${new URLSearchParams({ nonce, state: nonce, redirect_uri: redirectUri })}`);
+    location.replace(
+      `${authorizeUrl}&${new URLSearchParams({ nonce, state: nonce, redirect_uri: redirectUri })}`,
+    );
     return new Promise(() => {});
   },
 

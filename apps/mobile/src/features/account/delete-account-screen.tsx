@@ -30,7 +30,11 @@ export function DeleteAccountScreen(): ReactElement {
   }
 
   const ask = async (): Promise<void> => {
-    const question = { title: t('deleteQuestion'), message: t('deleteIsFinal'), confirmLabel: t('deleteForGood') };
+    const question = {
+      title: t('deleteQuestion'),
+      message: t('deleteIsFinal'),
+      confirmLabel: t('deleteForGood'),
+    };
     if (await confirm({ ...question, destructive: true })) deletion.mutate();
   };
   return (
@@ -38,13 +42,17 @@ export function DeleteAccountScreen(): ReactElement {
       <Card gap="lg">
         {(['erased', 'kept'] as const).map((part) => (
           <Column key={part} gap="xs">
-            <Text variant="strong" level={2}>{t(part)}</Text>
+            <Text variant="strong" level={2}>
+              {t(part)}
+            </Text>
             <Text>{t(`${part}Detail`)}</Text>
           </Column>
         ))}
       </Card>
       <Notice tone="warning" title={t('subscriptionGoesOn')} message={t('cancelFirst')} />
-      {deletion.isError && <Notice tone="danger" title={t('notDeleted')} message={t(failureOf(deletion.error))} />}
+      {deletion.isError && (
+        <Notice tone="danger" title={t('notDeleted')} message={t(failureOf(deletion.error))} />
+      )}
       {account && !account.expired ? (
         <Column>
           <Text tone="muted">{t('signedInWith', { provider: PROVIDER_NAMES[account.provider] })}</Text>

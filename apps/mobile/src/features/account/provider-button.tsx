@@ -13,7 +13,7 @@ const SIZE = { width: '100%', height: 52 } as const;
 
 /** The providers' own buttons, which their rules ask for and which word themselves. */
 export function ProviderButton({ provider, busy, disabled, onPress }: ProviderButtonProps): ReactElement {
-  const { dark } = useTheme();
+  const dark = useTheme().scheme === 'dark';
   return (
     <View aria-busy={busy} style={disabled && { opacity: 0.5, pointerEvents: 'none' }}>
       {provider === 'apple' ? (
@@ -26,7 +26,13 @@ export function ProviderButton({ provider, busy, disabled, onPress }: ProviderBu
           onPress={onPress}
         />
       ) : (
-        <GoogleSigninButton testID="google-button" size={GoogleSigninButton.Size.Wide} color={dark ? 'dark' : 'light'} style={SIZE} onPress={onPress} />
+        <GoogleSigninButton
+          testID="google-button"
+          size={GoogleSigninButton.Size.Wide}
+          color={dark ? 'dark' : 'light'}
+          style={SIZE}
+          onPress={onPress}
+        />
       )}
     </View>
   );

@@ -5,5 +5,7 @@ import { useAccountText } from './strings';
 
 export function ProviderButton({ provider, ...rest }: ProviderButtonProps): ReactElement {
   const t = useAccountText();
-  return <Button variant="secondary" label={t('signInWith', { provider: PROVIDER_NAMES[provider] })} {...rest} />;
+  return (
+    <Button variant="secondary" label={t('signInWith', { provider: PROVIDER_NAMES[provider] })} {...rest} />
+  );
 }

@@ -24,9 +24,17 @@ export function SignInButtons(): ReactElement {
 
   return (
     <Column>
-      {failure && <Notice tone="danger" title={t('notSignedIn')} message={`${t(failure)} ${t('dataKept')}`} />}
+      {failure && (
+        <Notice tone="danger" title={t('notSignedIn')} message={`${t(failure)} ${t('dataKept')}`} />
+      )}
       {offered.map((provider) => (
-        <ProviderButton key={provider} provider={provider} busy={busy === provider} disabled={busy !== undefined} onPress={() => signIn(provider)} />
+        <ProviderButton
+          key={provider}
+          provider={provider}
+          busy={busy === provider}
+          disabled={busy !== undefined}
+          onPress={() => signIn(provider)}
+        />
       ))}
       {missing && (
         <Text variant="caption" tone="muted">

@@ -12,7 +12,8 @@ const ANSWERS: Partial<Record<LocalAuthentication.LocalAuthenticationError, Answ
 };
 
 export const guard: Guard | undefined = {
-  isSetUp: async () => (await LocalAuthentication.getEnrolledLevelAsync()) !== LocalAuthentication.SecurityLevel.NONE,
+  isSetUp: async () =>
+    (await LocalAuthentication.getEnrolledLevelAsync()) !== LocalAuthentication.SecurityLevel.NONE,
 
   async ask(method, words) {
     const result = await LocalAuthentication.authenticateAsync({
@@ -28,7 +29,9 @@ export const guard: Guard | undefined = {
   // to blank it blocks screenshots too.
   hideInSwitcher(hidden) {
     if (Platform.OS === 'ios') {
-      return hidden ? ScreenCapture.enableAppSwitcherProtectionAsync(1) : ScreenCapture.disableAppSwitcherProtectionAsync();
+      return hidden
+        ? ScreenCapture.enableAppSwitcherProtectionAsync(1)
+        : ScreenCapture.disableAppSwitcherProtectionAsync();
     }
     return hidden ? ScreenCapture.preventScreenCaptureAsync() : ScreenCapture.allowScreenCaptureAsync();
   },

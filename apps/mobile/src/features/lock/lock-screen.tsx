@@ -23,7 +23,8 @@ export function LockScreen(): ReactElement {
     </ScrollView>
   );
   // iOS shows no second Modal while a sheet is open.
-  if (Platform.OS === 'ios') return <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{cover}</FullWindowOverlay>;
+  if (Platform.OS === 'ios')
+    return <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{cover}</FullWindowOverlay>;
   return (
     <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={BackHandler.exitApp}>
       {cover}

@@ -16,7 +16,14 @@ export function LockSection(): ReactElement {
   return (
     <Section title={t('security')}>
       <Card flush>
-        <SwitchRow icon={Fingerprint} label={t('lock')} detail={t(guard ? 'lockDetail' : 'phoneOnly')} disabled={!guard} value={enabled} onChange={change} />
+        <SwitchRow
+          icon={Fingerprint}
+          label={t('lock')}
+          detail={t(guard ? 'lockDetail' : 'phoneOnly')}
+          disabled={!guard}
+          value={enabled}
+          onChange={change}
+        />
       </Card>
     </Section>
   );

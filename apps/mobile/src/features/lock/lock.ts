@@ -15,13 +15,19 @@ const failuresAtom = atom(0);
 const askingAtom = atom(false);
 
 export const lockedAtom = atom((get) => guard !== undefined && get(lockSetting.atom) && !get(confirmedAtom));
-export const methodAtom = atom((get): Method => (get(failuresAtom) < FAILURES_BEFORE_PASSCODE ? 'biometrics' : 'passcode'));
+export const methodAtom = atom(
+  (get): Method => (get(failuresAtom) < FAILURES_BEFORE_PASSCODE ? 'biometrics' : 'passcode'),
+);
 
 async function ask(method: Method): Promise<Answer> {
   // Removing the screen lock takes the passcode, and must not shut its owner out of their tickets.
   if (!guard || !(await guard.isSetUp())) return 'passed';
   const { now: t } = useLockText;
-  return guard.ask(method, { prompt: t('prompt'), usePasscode: t('usePasscode'), cancel: useCommonText.now('cancel') });
+  return guard.ask(method, {
+    prompt: t('prompt'),
+    usePasscode: t('usePasscode'),
+    cancel: useCommonText.now('cancel'),
+  });
 }
 
 async function askWithFallback(): Promise<boolean> {

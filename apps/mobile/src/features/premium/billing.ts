@@ -16,7 +16,10 @@ const OUTCOMES: Partial<Record<string, Outcome>> = {
 function toPurchase(purchase: Iap.Purchase): Purchase | undefined {
   const { productId, purchaseState, purchaseToken } = purchase;
   if (!isPremiumProduct(productId) || purchaseState === 'pending' || !purchaseToken) return undefined;
-  return { receipt: purchaseToken, finish: async () => void (await Iap.finishTransaction({ purchase, isConsumable: false })) };
+  return {
+    receipt: purchaseToken,
+    finish: async () => void (await Iap.finishTransaction({ purchase, isConsumable: false })),
+  };
 }
 
 function toPlan(period: PremiumPeriod, product: Iap.ProductSubscription | undefined): Plan | undefined {
@@ -25,7 +28,8 @@ function toPlan(period: PremiumPeriod, product: Iap.ProductSubscription | undefi
   // The base plan has one price. Offers with a trial have more, and terms that the paywall does not state.
   for (const { pricingPhasesAndroid, offerTokenAndroid: offerToken } of product.subscriptionOffers) {
     const [phase, later] = pricingPhasesAndroid?.pricingPhaseList ?? [];
-    if (phase && !later && offerToken) return { period, productId: product.id, price: phase.formattedPrice, offerToken };
+    if (phase && !later && offerToken)
+      return { period, productId: product.id, price: phase.formattedPrice, offerToken };
   }
   return undefined;
 }
@@ -35,7 +39,11 @@ async function loadPlans(): Promise<Plan[]> {
   const skus = Object.values(PREMIUM_PRODUCTS);
   const products = ((await Iap.fetchProducts({ skus, type: 'subs' })) ?? []) as Iap.ProductSubscription[];
   return (['month', 'year'] as const).flatMap(
-    (period) => toPlan(period, products.find(({ id }) => id === PREMIUM_PRODUCTS[period])) ?? [],
+    (period) =>
+      toPlan(
+        period,
+        products.find(({ id }) => id === PREMIUM_PRODUCTS[period]),
+      ) ?? [],
   );
 }
 

@@ -16,7 +16,12 @@ export function Offer({ billing }: { billing: Billing }): ReactElement {
   const queries = useQueryClient();
   const account = useAccount();
   const [period, setPeriod] = useState<Plan['period']>();
-  const plans = useQuery({ queryKey: ['plans'], queryFn: billing.loadPlans, networkMode: 'always', retry: false });
+  const plans = useQuery({
+    queryKey: ['plans'],
+    queryFn: billing.loadPlans,
+    networkMode: 'always',
+    retry: false,
+  });
   const order = useMutation({
     networkMode: 'always',
     mutationFn: (bought?: { plan: Plan; accountId: string }) =>
@@ -40,13 +45,25 @@ export function Offer({ billing }: { billing: Billing }): ReactElement {
             label={t('plans')}
             value={plan.period}
             onChange={setPeriod}
-            options={(plans.data ?? []).map((offered) => ({ value: offered.period, label: priceOf(offered), detail: t(`${offered.period}Billing`) }))}
+            options={(plans.data ?? []).map((offered) => ({
+              value: offered.period,
+              label: priceOf(offered),
+              detail: t(`${offered.period}Billing`),
+            }))}
           />
-          <Text variant="caption" tone="muted">{t(`${billing.store}Terms`)}</Text>
+          <Text variant="caption" tone="muted">
+            {t(`${billing.store}Terms`)}
+          </Text>
         </>
       ) : (
         <Notice tone="warning" message={t('noPlans')}>
-          <Button compact variant="secondary" label={common('retry')} busy={plans.isFetching} onPress={plans.refetch} />
+          <Button
+            compact
+            variant="secondary"
+            label={common('retry')}
+            busy={plans.isFetching}
+            onPress={plans.refetch}
+          />
         </Notice>
       )}
       {outcome && <Notice tone={outcome === 'pending' ? 'info' : 'warning'} message={t(outcome)} />}

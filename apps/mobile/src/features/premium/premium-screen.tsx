@@ -13,7 +13,10 @@ import { usePremium } from './status';
 import { usePremiumText } from './strings';
 import { useSummary } from './use-summary';
 
-const BENEFITS = [['generations', Sparkles], ['reports', FileSearch]] as const;
+const BENEFITS = [
+  ['generations', Sparkles],
+  ['reports', FileSearch],
+] as const;
 
 function Benefits(): ReactElement {
   const t = usePremiumText();
@@ -24,11 +27,15 @@ function Benefits(): ReactElement {
           <Icon icon={icon} size={24} tone="primary" />
           <Column grow gap="xxs">
             <Text variant="strong">{t(benefit)}</Text>
-            <Text variant="caption" tone="muted">{t(`${benefit}Free`)}</Text>
+            <Text variant="caption" tone="muted">
+              {t(`${benefit}Free`)}
+            </Text>
           </Column>
         </Row>
       ))}
-      <Text variant="caption" tone="muted">{t('alwaysFree')}</Text>
+      <Text variant="caption" tone="muted">
+        {t('alwaysFree')}
+      </Text>
     </Card>
   );
 }
@@ -41,7 +48,8 @@ function WayToBuy(): ReactElement {
   const online = useOnline();
   const stores = useCapabilities()?.stores;
   if (!getData().hasBackend) return <Notice tone="neutral" message={t('notSold')} />;
-  if (!online || !stores) return <Notice tone="neutral" message={accountText(online ? 'connecting' : 'offline')} />;
+  if (!online || !stores)
+    return <Notice tone="neutral" message={accountText(online ? 'connecting' : 'offline')} />;
   if (billing && stores.includes(billing.store)) return <Offer billing={billing} />;
   if (billing || stores.length === 0) return <Notice tone="neutral" message={t('notSold')} />;
   return (
@@ -70,12 +78,25 @@ function Standing(): ReactElement {
   const { subscription, premium } = status.data;
   if (!summary || !subscription) return <WayToBuy />;
 
-  const manage = (): unknown => billing?.manage().then(() => status.refetch(), () => showToast(t('storeFailed')));
+  const manage = (): unknown =>
+    billing?.manage().then(
+      () => status.refetch(),
+      () => showToast(t('storeFailed')),
+    );
   return (
     <Column gap="md">
-      <Notice icon={Crown} tone={premium && subscription.state === 'active' ? 'info' : 'warning'} title={summary.title} message={summary.detail} />
-      {billing?.store === subscription.store && <Button variant="secondary" label={t('manage')} onPress={manage} />}
-      <Text variant="caption" tone="muted">{t(`${subscription.store}Managed`)}</Text>
+      <Notice
+        icon={Crown}
+        tone={premium && subscription.state === 'active' ? 'info' : 'warning'}
+        title={summary.title}
+        message={summary.detail}
+      />
+      {billing?.store === subscription.store && (
+        <Button variant="secondary" label={t('manage')} onPress={manage} />
+      )}
+      <Text variant="caption" tone="muted">
+        {t(`${subscription.store}Managed`)}
+      </Text>
     </Column>
   );
 }
@@ -84,12 +105,20 @@ export function PremiumScreen(): ReactElement {
   const t = usePremiumText();
   return (
     <Screen back title={t('premium')}>
-      <Text variant="title" level={2}>{t('headline')}</Text>
+      <Text variant="title" level={2}>
+        {t('headline')}
+      </Text>
       <Benefits />
       <Standing />
       <Row wrap justify="center">
         {(['terms', 'privacy'] as const).map((page) => (
-          <Button key={page} compact variant="quiet" label={t(page)} onPress={() => router.push(`/legal/${page}`)} />
+          <Button
+            key={page}
+            compact
+            variant="quiet"
+            label={t(page)}
+            onPress={() => router.push(`/legal/${page}`)}
+          />
         ))}
       </Row>
     </Screen>

@@ -3,12 +3,22 @@ import type { Billing, Plan, Purchase } from './billing-types';
 import { statusSchema } from './status';
 
 /** All but the first two are keys of the sentences that explain them. */
-export type Outcome = 'premium' | 'cancelled' | 'pending' | 'nothingToRestore' | 'purchaseInUse' | 'invalidReceipt' | 'notConfirmed';
+export type Outcome =
+  | 'premium'
+  | 'cancelled'
+  | 'pending'
+  | 'nothingToRestore'
+  | 'purchaseInUse'
+  | 'invalidReceipt'
+  | 'notConfirmed';
 
 /** A purchase is finished only once the server has it, so the store offers a lost one again. */
 export async function deliver({ store }: Billing, { receipt, finish }: Purchase): Promise<Outcome> {
   try {
-    const { premium } = await api.json('premium/purchases', statusSchema, { json: { store, receipt }, session: 'account' });
+    const { premium } = await api.json('premium/purchases', statusSchema, {
+      json: { store, receipt },
+      session: 'account',
+    });
     // The server has acknowledged it already, and it may have been delivered twice.
     await finish().catch(() => {});
     return premium ? 'premium' : 'nothingToRestore';

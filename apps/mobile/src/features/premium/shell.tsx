@@ -2,8 +2,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAccount, useCapabilities, useOnline } from '@/data';
 import { billing } from './billing';
-import { deliverAll } from './purchasing';
 import type { Purchase } from './billing-types';
+import { deliverAll } from './purchasing';
 import { PREMIUM_QUERY } from './status';
 
 /** Delivers purchases that the paywall did not see through: after a crash, an outage or an approval. */
@@ -12,7 +12,8 @@ export function PremiumShell(): null {
   const account = useAccount();
   const stores = useCapabilities()?.stores;
   const online = useOnline();
-  const accountId = online && billing && stores?.includes(billing.store) && !account?.expired ? account?.id : undefined;
+  const accountId =
+    online && billing && stores?.includes(billing.store) && !account?.expired ? account?.id : undefined;
 
   useEffect(() => {
     const store = billing;
