@@ -21,7 +21,11 @@ export async function node(args, { cwd = ROOT, env } = {}) {
   // Windows gives Ctrl-C to the child too, and there kill() would end it without draining.
   const passOn = (/** @type {NodeJS.Signals} */ signal) => process.platform === 'win32' || child.kill(signal);
   process.on('SIGINT', passOn).on('SIGTERM', passOn);
+  // npm starts scripts through a shell, which dies of a signal without passing it on.
+  const parent = process.ppid;
+  const orphanWatch = setInterval(() => process.ppid === parent || passOn('SIGTERM'), 500);
   const [status] = await once(child, 'exit');
+  clearInterval(orphanWatch);
   process.off('SIGINT', passOn).off('SIGTERM', passOn);
   if (status !== 0) process.exit(status ?? 1);
 }

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { authenticateAsync } from 'expo-local-authentication';
-import * as ScreenCapture from 'expo-screen-capture';
+import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { AppState, Platform, Text } from 'react-native';
 import { openTestData } from '../../../test/data';
 import { lockOnLeaving, lockSetting } from './lock';
@@ -56,6 +56,6 @@ test('it locks again on leaving, and is hidden in the app switcher', async () =>
   expect(passcodeAllowed()).toEqual([false, false, true]);
   expect(screen.getByText('My tickets')).toBeTruthy();
   expect(
-    ScreenCapture[Platform.OS === 'ios' ? 'enableAppSwitcherProtectionAsync' : 'preventScreenCaptureAsync'],
+    Platform.OS === 'ios' ? enableAppSwitcherProtectionAsync : preventScreenCaptureAsync,
   ).toHaveBeenCalled();
 });
