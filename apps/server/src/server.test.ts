@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { bearer, startTestServer } from '../test/server.ts';
@@ -92,4 +93,22 @@ test('a bad setting is named, and its value is not repeated', () => {
   expect(() => loadSettings({ PORT: 'many', DATABASE_URL: 'mysql://secret' })).toThrow(
     /^(?!.*secret).*PORT.*DATABASE_URL/,
   );
+});
+
+test('closing lets a request in progress finish, with its database still open', async () => {
+  let closing: Promise<void> | undefined;
+  const slow = async (app, { db }) => {
+    const begun = new Promise((resolve) => app.addHook('preClose', async () => resolve(undefined)));
+    app.post('/slow', async (_request, reply) => {
+      closing = stopping.close();
+      await begun;
+      await setTimeout(200);
+      reply.header('connection', 'close');
+      return (await db.execute(sql`select 'saved' as outcome`)).rows[0];
+    });
+  };
+  const stopping = await startTestServer({ features: [slow] });
+  const reply = await fetch(`${await stopping.listen()}/slow`, { method: 'POST' });
+  expect(await reply.json()).toEqual({ outcome: 'saved' });
+  await closing;
 });
