@@ -135,8 +135,8 @@ test('without the camera, photos are imported: bad files are named and metadata 
   await expect(page.getByText(/cannot open HEIC/)).toBeVisible();
 
   const sideways = sharp(await readFile(SAMPLE_PHOTO))
-    .resize(6000)
-    .rotate(270);
+    .rotate(270)
+    .resize(8000, 6000);
   const buffer = await sideways
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD3: { GPSLatitude: '45/1 30/1 0/1' } })
