@@ -59,7 +59,7 @@ function tierColumns(drawsByTable: Map<string, DrawBits>, words: number): TierCo
 export function toColumns({ gameCode, draws }: HistoryIndex): Columns {
   const words = Math.ceil(draws.length / 32);
   let era = eraOf(gameCode);
-  let eraTable = encodeTiers(era.tiers);
+  let eraTable = encodeTiers(era);
   const byNumber = (): DrawBits[] => Array.from({ length: era.max + 1 }, () => new Int32Array(words));
   const [main, bonus] = [byNumber(), byNumber()];
   const bonusAt = DATE_LENGTH + era.pick;
@@ -70,7 +70,7 @@ export function toColumns({ gameCode, draws }: HistoryIndex): Columns {
     const date = row.slice(0, DATE_LENGTH);
     if (date < era.from) {
       era = eraOf(gameCode, date);
-      eraTable = encodeTiers(era.tiers);
+      eraTable = encodeTiers(era);
     }
     for (let at = DATE_LENGTH; at < bonusAt; at++) setBit(main[row.charCodeAt(at) - ZERO], place);
     setBit(bonus[row.charCodeAt(bonusAt) - ZERO], place);

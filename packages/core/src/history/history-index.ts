@@ -1,6 +1,7 @@
 import { drawTiers } from '../check/prize-table.ts';
-import { eraOf, type NumberTier } from '../games/index.ts';
-import type { Day, Draw, MainGameCode } from '../model/index.ts';
+import { bestTier, eraOf, type MainEra } from '../games/index.ts';
+import type { Day, Draw, MainGameCode, PublishedPrize } from '../model/index.ts';
+import { oneTo } from '../tickets/index.ts';
 import { missingDrawParts } from '../validation/index.ts';
 
 export const SET_PARTS = ['maxmillions', 'extraSets', 'bonusDraws', 'unlabelledSets', 'maxplus'] as const;
@@ -25,13 +26,20 @@ export function encodeNumbers(numbers: number[]): string {
   return String.fromCharCode(...numbers.map((number) => ZERO + number).sort((a, b) => a - b));
 }
 
-export function encodeTiers(tiers: NumberTier[]): string {
-  return tiers.map(({ key, prize }) => (prize.kind === 'doubtful' ? key + DOUBTFUL_TIER : key)).join(' ');
+export function encodeTiers(era: MainEra, published?: PublishedPrize[]): string {
+  const { tiers, open } = drawTiers(era, published);
+  const keys = tiers.map(({ key, prize }) => (prize.kind === 'doubtful' ? key + DOUBTFUL_TIER : key));
+  const unlisted = open
+    ? oneTo(era.pick)
+        .map((count) => count - 1)
+        .filter((matches) => !bestTier(tiers, matches, false))
+    : [];
+  return [...keys, ...unlisted.map((matches) => matches + DOUBTFUL_TIER)].join(' ');
 }
 
 function encodeDraw(gameCode: MainGameCode, draw: Draw): string {
   const era = eraOf(gameCode, draw.date);
-  const ownTiers = encodeTiers(drawTiers(era, draw.prizes).tiers);
+  const ownTiers = draw.prizes && encodeTiers(era, draw.prizes);
   // Raffle numbers are issued, not chosen, so a search loses nothing without them.
   const isPartial = missingDrawParts(draw).some(
     (part) => part !== 'goldBallNumber' && part !== 'guaranteedNumbers',
@@ -41,7 +49,7 @@ function encodeDraw(gameCode: MainGameCode, draw: Draw): string {
     encodeNumbers(draw.numbers ?? []),
     encodeNumbers([draw.bonus ?? 0]),
     isPartial ? PARTIAL : '.',
-    ownTiers === encodeTiers(era.tiers) ? '' : ownTiers,
+    ownTiers && ownTiers !== encodeTiers(era) ? ownTiers : '',
   ].join('');
 }
 

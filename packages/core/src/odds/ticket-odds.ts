@@ -19,10 +19,34 @@ function fewestPayingMatches({ tiers }: MainEra, hasBonus: boolean): number {
   return Math.min(...paying.map(({ matches }) => matches));
 }
 
-/**
- * Counts the draws from `pool` that leave every line short. It walks the pool once, merging partial
- * draws that have the same size and leave each line needing the same number of matches.
- */
+/** Partial draws by state: their size, then how many more matches each line needs. */
+type States = Map<string, number>;
+
+function countInto(states: States, state: string, count: number): void {
+  states.set(state, (states.get(state) ?? 0) + count);
+}
+
+/** Decides one number: left out, or drawn without making a winner. `finished` lines hold no later number. */
+function decide(states: States, pick: number, holds: boolean[], finished: boolean[]): States {
+  const next: States = new Map();
+  for (const [state, count] of states) {
+    const size = Number(state[0]);
+    let leftOut = `${size}`;
+    let drawn = `${size + 1}`;
+    let canDraw = size < pick;
+    for (const [line, isHeld] of holds.entries()) {
+      const need = state[line + 1];
+      if (isHeld && need === '1') canDraw = false;
+      leftOut += finished[line] ? '-' : need;
+      drawn += finished[line] ? '-' : isHeld ? Number(need) - 1 : need;
+    }
+    countInto(next, leftOut, count);
+    if (canDraw) countInto(next, drawn, count);
+  }
+  return next;
+}
+
+/** The draws from `pool` that leave every line short, or NaN once the budget is spent. */
 function losingDraws(
   pool: number[],
   pick: number,
@@ -31,22 +55,23 @@ function losingDraws(
   budget: { steps: number },
 ): number {
   if (needs.includes(0)) return 0;
-  let states = new Map([[`0${needs.join('')}`, 1]]);
-  for (const number of pool) {
-    const holders = lines.map((line) => line.numbers.includes(number));
-    const next = new Map(states);
+  // Line by line, so that lines finish early and their states merge.
+  const played = [...new Set(lines.flatMap(({ numbers }) => numbers))].filter((number) =>
+    pool.includes(number),
+  );
+  let states: States = new Map([[`0${needs.join('')}`, 1]]);
+  for (const [place, number] of played.entries()) {
     budget.steps -= states.size * lines.length;
     if (budget.steps < 0) return Number.NaN;
-    for (const [state, count] of states) {
-      const size = Number(state[0]);
-      const left = holders.map((holds, index) => Number(state[index + 1]) - Number(holds));
-      if (size === pick || left.includes(0)) continue;
-      const key = `${size + 1}${left.join('')}`;
-      next.set(key, (next.get(key) ?? 0) + count);
-    }
-    states = next;
+    const holds = lines.map(({ numbers }) => numbers.includes(number));
+    const finished = lines.map(({ numbers }) => numbers.every((each) => played.indexOf(each) <= place));
+    states = decide(states, pick, holds, finished);
   }
-  return [...states].reduce((sum, [state, count]) => (Number(state[0]) === pick ? sum + count : sum), 0);
+  const unplayed = pool.length - played.length;
+  return [...states].reduce(
+    (sum, [state, count]) => sum + count * choose(unplayed, pick - Number(state[0])),
+    0,
+  );
 }
 
 function losingChance(era: MainEra, lines: PlayedLine[]): number {
