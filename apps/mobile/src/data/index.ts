@@ -16,3 +16,4 @@ export { accountAtom, atoms, dataAtom, getData, syncStateAtom } from './live/sta
 export { openData } from './open-data';
 export type { Undo } from './records/edits';
 export type { Item } from './records/record-store';
+export type { SyncState } from './sync/syncer';

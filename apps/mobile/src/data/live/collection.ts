@@ -52,7 +52,7 @@ function collection<K extends RecordKind>(kind: K): Collection<K> {
       read();
       return getData().records.subscribe((event) => {
         if (event.type === 'ownerChanged') return read();
-        const row = event.rows.find((changed) => changed.kind === kind && changed.id === id);
+        const row = event.rows.filter((changed) => changed.kind === kind && changed.id === id).at(-1);
         if (row) set({ item: toItem<K>(row) });
       });
     };

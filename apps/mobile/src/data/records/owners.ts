@@ -70,8 +70,8 @@ export function setAccount(store: RecordStore, account: string | undefined): Pro
       // With the earliest stamp, so that the account's own choices win.
       await copyRows(store, tx, [before.shown, account], carried, '0');
     }
-    const mergeOffer = switched ? before.shown : before.mergeOffer;
-    await setOwnership(store, tx, { shown: account, signedIn: true, mergeOffer });
+    const offer = switched ? { mergeOffer: before.shown } : before;
+    await setOwnership(store, tx, { ...offer, shown: account, signedIn: true });
   });
 }
 
@@ -88,13 +88,14 @@ export async function countOffered(store: RecordStore, sql: Sql): Promise<Record
   return Object.fromEntries(counts.map(({ kind, count }) => [kind, count]));
 }
 
-/** Either way the previous account keeps its rows, and finds them again when it signs in. */
+/** Either way the previous account keeps its rows. An offer that was declined can be taken up later. */
 export function answerMergeOffer(store: RecordStore, accepted: boolean): Promise<void> {
   return store.db.transaction(async (tx) => {
-    const { mergeOffer, ...ownership } = store.ownership;
-    if (!mergeOffer || !ownership.signedIn) return;
-    if (accepted) await copyRows(store, tx, [mergeOffer, ownership.shown], OFFERED);
-    await setOwnership(store, tx, ownership);
+    const { mergeOffer, shown, signedIn } = store.ownership;
+    if (!mergeOffer || !signedIn) return;
+    if (!accepted) return setOwnership(store, tx, { ...store.ownership, mergeDeclined: true });
+    await copyRows(store, tx, [mergeOffer, shown], OFFERED);
+    await setOwnership(store, tx, { shown, signedIn });
   });
 }
 

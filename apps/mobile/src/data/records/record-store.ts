@@ -24,14 +24,17 @@ export interface Edit {
   kind: RecordKind;
   id: string;
   body: object | null;
+  /** A copy of unknown age, as from a backup file, which must lose to any version in the account. */
+  undated?: boolean;
 }
 
 export interface Ownership {
   /** The account signed in last, whose rows are shown together with those that have no owner. */
   shown: string;
   signedIn: boolean;
-  /** The account before it, while the player has not said whether to bring its rows along. */
+  /** The account before it, whose rows stay out of sight unless the player brings them along. */
   mergeOffer?: string;
+  mergeDeclined?: boolean;
 }
 
 export type RecordEvent = { type: 'edited' | 'pulled'; rows: Row[] } | { type: 'ownerChanged' };
@@ -49,6 +52,7 @@ export function toItem<K extends RecordKind>(row: Row | undefined): Item<K> | nu
 /** One device's copy of the synced records. */
 export class RecordStore {
   private readonly listeners = new Set<(event: RecordEvent) => void>();
+  private readonly edited = new WeakMap<Transaction, Row[]>();
   readonly db: Database;
   readonly newId: () => string;
 
@@ -131,12 +135,12 @@ export class RecordStore {
       if (problem) throw new StorageError('invalidRecord', `${kind} ${problem.path}: ${problem.code}`);
     }
     const replaced = await this.find(tx, edits);
-    const rows = edits.flatMap((edit): Row[] => {
+    const rows = edits.flatMap(({ undated, ...edit }): Row[] => {
       const old = replaced.get(keyText(edit));
       if (old?.deleted || JSON.stringify(edit.body) === JSON.stringify(old?.body ?? null)) return [];
       const owner = old?.owner ?? (this.ownership.signedIn ? this.ownership.shown : NOBODY);
       const version = {
-        stamp: nextStamp(this.now(), old),
+        stamp: nextStamp(undated ? 0 : this.now(), old),
         device: this.device,
         schemaVersion: SCHEMA_VERSION,
       };
@@ -145,6 +149,10 @@ export class RecordStore {
     if (rows.length === 0) return;
     await putRows(tx, rows);
     await enqueue(tx, rows, this.now());
+    // Listeners hear once for each commit, however many batches it holds.
+    const earlier = this.edited.get(tx);
+    if (earlier) return void earlier.push(...rows);
+    this.edited.set(tx, rows);
     this.announce(tx, { type: 'edited', rows });
   }
 }

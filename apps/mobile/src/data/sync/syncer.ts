@@ -69,7 +69,8 @@ export class Syncer {
   /** Also tries again the writes that the server set aside. */
   async retry(): Promise<void> {
     const { db, ownership } = this.parts.records;
-    await requeueSetAside(db, ownership.shown);
+    // If this fails, so does the run, which reports why.
+    await requeueSetAside(db, ownership.shown).catch(() => {});
     this.report({ phase: 'syncing', error: undefined });
     await this.syncNow();
   }

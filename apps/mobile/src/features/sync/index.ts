@@ -1,0 +1,3 @@
+export { SyncNotice } from './sync-notice';
+export { SyncSection } from './sync-section';
+export { describeCounts } from './wording';
