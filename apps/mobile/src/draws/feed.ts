@@ -10,12 +10,14 @@ export interface DrawFeed {
   /** When the device last had everything that the server had. */
   updatedAt?: number;
   refreshing: boolean;
+  /** A refresh has ended since launch, so whatever is missing now is not merely on its way. */
+  settled: boolean;
   /** How many refreshes in a row have failed. */
   failures: number;
   retryAfterMs?: number;
 }
 
-export const feedAtom = atom<DrawFeed>({ notices: [], refreshing: false, failures: 0 });
+export const feedAtom = atom<DrawFeed>({ notices: [], refreshing: false, settled: false, failures: 0 });
 
 export function useDrawFeed(): DrawFeed {
   return useAtomValue(feedAtom);
@@ -32,12 +34,14 @@ async function refresh(): Promise<boolean> {
     const stored = await readFeedState(store.db);
     update({ notices: stored.notices, updatedAt: stored.updatedAt });
     const { notices, updatedAt } = await pull(store, feedClient, now);
-    update({ notices, updatedAt, refreshing: false, failures: 0, retryAfterMs: undefined });
+    update({ notices, updatedAt, failures: 0, retryAfterMs: undefined });
     return true;
   } catch (error) {
     const retryAfterMs = error instanceof ApiError ? error.retryAfterMs : undefined;
-    update({ refreshing: false, failures: atoms.get(feedAtom).failures + 1, retryAfterMs });
+    update({ failures: atoms.get(feedAtom).failures + 1, retryAfterMs });
     return false;
+  } finally {
+    update({ refreshing: false, settled: true });
   }
 }
 

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { getData, useOnline } from '@/data';
+import { useOnline } from '@/data';
 import { onDrawsChanged } from './device-draws';
 import { startPolling } from './polling';
 import { DRAW_QUERIES } from './use-draw-query';
@@ -26,7 +26,7 @@ export function DrawsShell(): null {
     });
   }, [queries, online]);
 
-  useEffect(() => (getData().hasBackend ? startPolling() : undefined), []);
+  useEffect(startPolling, []);
 
   return null;
 }

@@ -1,3 +1,1 @@
-export default function Route(): null {
-  return null;
-}
+export { ResultsScreen as default } from '@/features/results/list/results-screen';
