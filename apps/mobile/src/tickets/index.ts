@@ -1,5 +1,6 @@
 export { editTicket, openTicket, useTicketActions } from './actions';
 export { setClaimed } from './claims';
+export { MissingTicket } from './missing-ticket';
 export { SamplePill } from './sample-pill';
 export { saveFailureMessage, showSaveFailure } from './save-failure';
 export { STATUS_LOOKS } from './status-look';

@@ -10,8 +10,12 @@ export function onErase(eraser: () => Promise<void>): void {
 
 /** Leaves the app as it was when installed. Restart it afterwards, since features hold state in memory. */
 export async function eraseLocalData(): Promise<void> {
-  const { db } = getData();
+  const { api, db } = getData();
   for (const eraser of erasers) await eraser();
+  // The server is told if it can be. The token is forgotten here either way.
+  await api
+    .request('sessions/current', { method: 'delete', session: 'account', timeoutMs: 3000 })
+    .catch(() => {});
   await endAccountSession();
   await db.transaction(async (tx) => {
     const tables = await tx.all<{ name: string }>(

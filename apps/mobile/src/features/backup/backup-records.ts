@@ -70,7 +70,8 @@ export function restoreRecords(store: RecordStore, records: BackupRecord[]): Pro
     const others = records
       .filter(({ kind }) => kind !== 'ticket')
       .map(({ kind, id, body }) => {
-        const ticketId = 'ticketId' in body && movedIds.get(keyText({ kind: 'ticket', id: `${body.ticketId}` }));
+        const ticketId =
+          'ticketId' in body && movedIds.get(keyText({ kind: 'ticket', id: `${body.ticketId}` }));
         const record = { kind, id, body: ticketId ? { ...body, ticketId } : body };
         return { ...record, id: keyOf(record) ?? id };
       })

@@ -30,7 +30,8 @@ export interface Standing {
 }
 
 function nameOf({ phase, error, setAside }: SyncState): Standing['name'] {
-  if (phase === 'failed') return error instanceof StorageError && error.code === 'diskFull' ? 'diskFull' : 'failed';
+  if (phase === 'failed')
+    return error instanceof StorageError && error.code === 'diskFull' ? 'diskFull' : 'failed';
   if (phase !== 'synced') return 'syncing';
   return setAside > 0 ? 'partlySynced' : 'synced';
 }

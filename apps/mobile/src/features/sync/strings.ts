@@ -5,7 +5,8 @@ export const useText = defineStrings(
   {
     title: 'Sync',
     signedOut: 'On this device only',
-    signedOutDetail: 'Sign in to back up your tickets, favourites and settings, and to see them on your other devices.',
+    signedOutDetail:
+      'Sign in to back up your tickets, favourites and settings, and to see them on your other devices.',
     noBackendDetail: 'This version of the app has no server. Export a backup to keep a copy.',
     synced: 'Up to date',
     syncedDetail: 'Your tickets, favourites and settings are backed up. Photos stay on this device.',
@@ -50,9 +51,11 @@ export const useText = defineStrings(
     signedOut: 'Sur cet appareil seulement',
     signedOutDetail:
       'Connectez-vous pour sauvegarder vos billets, vos favoris et vos réglages, et les retrouver sur vos autres appareils.',
-    noBackendDetail: 'Cette version de l’application n’a pas de serveur. Exportez une sauvegarde pour garder une copie.',
+    noBackendDetail:
+      'Cette version de l’application n’a pas de serveur. Exportez une sauvegarde pour garder une copie.',
     synced: 'À jour',
-    syncedDetail: 'Vos billets, vos favoris et vos réglages sont sauvegardés. Les photos restent sur cet appareil.',
+    syncedDetail:
+      'Vos billets, vos favoris et vos réglages sont sauvegardés. Les photos restent sur cet appareil.',
     partlySynced: 'Sauvegarde partielle',
     syncing: 'Synchronisation en cours',
     syncingDetail: 'Vous pouvez continuer à utiliser l’application.',

@@ -24,9 +24,21 @@ function Remedies({ name, state }: Standing): ReactElement | null {
         label={name === 'synced' ? t('syncNow') : common('retry')}
         onPress={() => getData().syncer.retry()}
       />
-      {ticket && <Button compact variant="quiet" label={t('openTicket')} onPress={() => router.push(`/ticket/${ticket.id}`)} />}
+      {ticket && (
+        <Button
+          compact
+          variant="quiet"
+          label={t('openTicket')}
+          onPress={() => router.push(`/ticket/${ticket.id}`)}
+        />
+      )}
       {favourite && (
-        <Button compact variant="quiet" label={t('openFavourite')} onPress={() => router.push(`/favourite?id=${favourite.id}`)} />
+        <Button
+          compact
+          variant="quiet"
+          label={t('openFavourite')}
+          onPress={() => router.push(`/favourite?id=${favourite.id}`)}
+        />
       )}
     </Row>
   );

@@ -9,5 +9,7 @@ export function counted(count: number): { count: number; number: string } {
 
 /** `12 tickets, 1 favourite`. Empty when there are none of the kinds that a player knows by name. */
 export function describeCounts(counts: Partial<Record<string, number>>): string {
-  return NAMED_KINDS.flatMap((kind) => (counts[kind] ? useText.now(kind, counted(counts[kind])) : [])).join(', ');
+  return NAMED_KINDS.flatMap((kind) => (counts[kind] ? useText.now(kind, counted(counts[kind])) : [])).join(
+    ', ',
+  );
 }
