@@ -1,6 +1,4 @@
 import { accounts } from './accounts/index.ts';
-import { ai } from './ai/index.ts';
-import { alerts } from './alerts/index.ts';
 import type { Feature } from './context.ts';
 import { draws } from './draws/index.ts';
 import { status } from './http/status.ts';
@@ -10,15 +8,4 @@ import { scans } from './scans/index.ts';
 import { sessions } from './sessions/index.ts';
 import { sync } from './sync/index.ts';
 
-export const FEATURES: Feature[] = [
-  status,
-  sessions,
-  accounts,
-  premium,
-  draws,
-  imports,
-  scans,
-  sync,
-  ai,
-  alerts,
-];
+export const FEATURES: Feature[] = [status, sessions, accounts, premium, draws, imports, scans, sync];

@@ -6,7 +6,6 @@ import { onboarded, preferences } from '@/data';
 import { DrawsShell } from '@/draws/shell';
 import { DemoBanner } from '@/features/account/demo-banner';
 import { AccountShell } from '@/features/account/shell';
-import { AlertsShell } from '@/features/alerts/shell';
 import { LockGate } from '@/features/lock/lock-gate';
 import { OnboardingScreen } from '@/features/onboarding/onboarding-screen';
 import { PremiumShell } from '@/features/premium/shell';
@@ -26,8 +25,8 @@ const queryClient = new QueryClient({
 
 function Screens(): ReactElement {
   const { colors, reducedMotion } = useTheme();
-  // Store listings link to the legal pages, so those open for anyone.
-  const isPublic = usePathname().startsWith('/legal/');
+  // Store listings link to the legal and account-deletion pages, so those open for anyone.
+  const isPublic = /^\/(legal\/|delete-account|sign-in)/.test(usePathname());
   if (!onboarded.use() && !isPublic) return <OnboardingScreen />;
   return (
     <Stack
@@ -54,7 +53,6 @@ function App(): ReactElement {
             <SyncShell />
             <AccountShell />
             <PremiumShell />
-            <AlertsShell />
             <WinShell />
             <ToastHost />
             <ConfirmHost />

@@ -2,7 +2,6 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import House from 'lucide-react-native/icons/house';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -14,7 +13,6 @@ const TABS = [
   { name: 'results', icon: CalendarCheck },
   { name: 'scan', icon: ScanLine },
   { name: 'vault', icon: Ticket },
-  { name: 'lab', icon: Sparkles },
 ] as const;
 
 /** Five labels share one row, so they keep their size at large text, as the system's tab bars do. */

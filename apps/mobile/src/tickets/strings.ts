@@ -8,7 +8,7 @@ export const useText = defineStrings(
     markedClaimed: 'Marked as claimed',
     deleted: 'Ticket deleted',
     deleteWinnerTitle: 'Delete an unclaimed winner?',
-    deleteWinner: 'Still to claim: {{prizes}}, by {{date}}. You will get no more reminders.',
+    deleteWinner: 'Still to claim: {{prizes}}, by {{date}}. ',
     goneTitle: 'This ticket is not here',
     goneMessage: 'It was deleted, or it is on another device.',
     openVault: 'Open the Vault',

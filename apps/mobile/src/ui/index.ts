@@ -15,7 +15,7 @@ export { NumberGrid } from './number-grid';
 export { goBack, Screen } from './screen';
 export { Sheet } from './sheet';
 export { SwipeRow } from './swipe-row';
-export { Text, type TextTone } from './text';
+export { Text, type TextTone, useTextStyle } from './text';
 export type { Palette } from './theme/palettes';
 export { ThemeProvider, useTheme } from './theme/theme';
 export { COLUMN_WIDTH, fonts, radius, space, TOUCH_TARGET } from './theme/tokens';

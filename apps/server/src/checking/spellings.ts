@@ -61,11 +61,11 @@ const DAY_SPELLINGS = [
 
 /** Only spellings with one meaning: `02/01/27` has several, so it is left for validation to refuse. */
 export function daySpelled(text: string): Day | undefined {
-  if (isDay(text)) return text;
   const words = text
     .replace(/[T ]00:00(:00(\.0+)?)?$/, '')
     .replace(/[\s,./-]+/g, ' ')
     .trim();
+  if (isDay(text)) return text;
   return DAY_SPELLINGS.map((spelling) => parse(words, spelling, 0))
     .map((date) => (isValid(date) ? format(date, 'yyyy-MM-dd') : undefined))
     .find(isDay);

@@ -16,7 +16,6 @@ const COMMANDS: Record<string, [summary: string, load: () => Promise<CommandModu
     () => import('./commands/import.ts'),
   ],
   status: ['Show how complete and fresh the results are', () => import('./commands/status.ts')],
-  pick: ['Pick lines to play', () => import('./commands/pick.ts')],
 };
 
 const program = new Command('lotto').description('Check Canadian lottery tickets').showHelpAfterError();

@@ -4,6 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import type { Context } from '../context.ts';
 import { ApiError, perSession } from '../http/index.ts';
+import { createSecondReader } from '../second-reading/index.ts';
 import { readSettings } from '../settings.ts';
 import { SCAN_SETTINGS } from './settings.ts';
 
@@ -29,6 +30,7 @@ const READING = Joi.object({
 export async function scans(app: FastifyInstance, context: Context): Promise<void> {
   const settings = readSettings(context.env, SCAN_SETTINGS);
   const reader = createReader({ workers: settings.READER_WORKERS, maxWaiting: settings.READER_QUEUE });
+  const reread = createSecondReader(context);
   app.addHook('onClose', () => reader.close());
 
   // The bytes say what a file is; clients' content types are often wrong.
@@ -55,9 +57,10 @@ export async function scans(app: FastifyInstance, context: Context): Promise<voi
     },
     async ({ body = Buffer.alloc(0), query }): Promise<Reading> => {
       const options = { region: query.region, today: easternDay(context.clock.now()) };
-      return reader.read(body, options).catch((error: unknown) => {
+      const reading = await reader.read(body, options).catch((error: unknown) => {
         throw error instanceof ReaderBusyError ? busy() : error;
       });
+      return reread(body, reading, { allowOutsideModel: query.outsideModel });
     },
   );
 }

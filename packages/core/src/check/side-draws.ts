@@ -40,7 +40,10 @@ export function checkSetDraws(findings: Findings, entry: Entry, { era, draw }: N
   checkSets(findings, entry, draw, 'unlabelledSets', UNCONFIRMED);
 }
 
-function goldBallValue(raffle: Raffle, { goldBall, goldBallPrize, goldBallJackpot }: Draw): PrizeValue {
+export function goldBallValue(
+  raffle: Raffle,
+  { goldBall, goldBallPrize, goldBallJackpot }: Draw,
+): PrizeValue {
   if (goldBallPrize) return cash(goldBallPrize);
   if (goldBall === 'white') return { kind: 'cash', cents: raffle.prizeCents };
   return goldBall === 'gold' && goldBallJackpot ? cash(goldBallJackpot) : POOL;

@@ -41,7 +41,6 @@ export function Editor({ name, opened, edited, notes, failedPhotoId }: EditorPro
   const content = useRef<View>(null);
   const errors = isReview || refusals > 0 ? formErrors(form) : [];
 
-  // biome-ignore lint/correctness/useExhaustiveDependencies: it scrolls on a refused save, not as errors are mended
   useEffect(() => {
     const within = content.current;
     if (refusals === 0 || !within) return;

@@ -1,6 +1,5 @@
 import { GAMES, gamesOf, REGIONS } from '@lotto/core';
 import { router } from 'expo-router';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
@@ -8,7 +7,7 @@ import { RefreshControl } from 'react-native';
 import { preferences, useNow } from '@/data';
 import { LastUpdated, LateNotice, useManualRefresh } from '@/features/results/parts';
 import { useCommonText } from '@/i18n';
-import { Card, Column, Divider, IconButton, ListRow, Screen, Section } from '@/ui';
+import { Card, Column, IconButton, ListRow, Screen, Section } from '@/ui';
 import { tonight } from './draw-night';
 import { DrawNightHero } from './draw-night-hero';
 import { JackpotCard } from './jackpot-card';
@@ -44,14 +43,6 @@ export function HomeScreen(): ReactElement {
       </Section>
       <LateNotice games={nationalGames} region={region} />
       <Card flush>
-        <ListRow
-          leads
-          icon={CalendarClock}
-          label={t('history')}
-          detail={t('historyDetail')}
-          onPress={() => router.push('/history')}
-        />
-        <Divider />
         <ListRow
           leads
           icon={Keyboard}

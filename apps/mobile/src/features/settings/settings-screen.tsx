@@ -3,8 +3,10 @@ import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactElement } from 'react';
-import { AlertsSection } from '@/features/alerts';
+import { AccountSection } from '@/features/account';
 import { BackupSection } from '@/features/backup';
+import { LockSection } from '@/features/lock';
+import { PremiumSection } from '@/features/premium';
 import { SyncSection } from '@/features/sync';
 import { useCommonText } from '@/i18n';
 import { Card, Column, Divider, ListRow, Notice, Screen, Section } from '@/ui';
@@ -32,9 +34,11 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen back title={t('title')}>
       <Column gap="xl">
+        <AccountSection />
         <SyncSection />
+        <PremiumSection />
+        <LockSection />
         <GeneralSection />
-        <AlertsSection />
         <ConsentSection />
         <BackupSection />
         <AboutSection />

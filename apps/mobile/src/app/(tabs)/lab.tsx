@@ -1,3 +1,0 @@
-export default function Route(): null {
-  return null;
-}

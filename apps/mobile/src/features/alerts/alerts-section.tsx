@@ -1,3 +1,0 @@
-export function AlertsSection(): null {
-  return null;
-}

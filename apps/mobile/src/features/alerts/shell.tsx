@@ -1,3 +1,0 @@
-export function AlertsShell(): null {
-  return null;
-}

@@ -1,4 +1,0 @@
-import type { FastifyInstance } from 'fastify';
-import type { Context } from '../context.ts';
-
-export async function alerts(_app: FastifyInstance, _context: Context): Promise<void> {}
