@@ -153,7 +153,8 @@ test('every draw missed in two months of downtime is caught up', async () => {
   await round(0, 'WEST');
   operators.post(everyDraw('2026-10-01', '2026-12-05', ['W649', 'WEXTRA']));
   setTime('2026-12-06T12:00Z');
-  for (let minute = 0; minute < 3; minute += 1) await round(1, 'WEST');
+  // Nineteen draws were missed, and a round catches up five.
+  for (let minute = 0; minute < 4; minute += 1) await round(1, 'WEST');
   const lacking = drawDaysBetween('W649', '2026-10-01', '2026-12-05').filter(
     (day) => !stored('W649', day)?.prizes,
   );

@@ -43,7 +43,7 @@ function TicketDetail({ ticket }: { ticket: CheckedTicket }): ReactElement {
       subtitle={wording.dates(draft)}
       actions={<ActionMenu name={title} actions={[edit, playAgain, remove]} />}
     >
-      {body.sample && <SamplePill />}
+      <SamplePill ticket={ticket} />
       <Card flush>
         <VerdictStub ticket={ticket} />
       </Card>

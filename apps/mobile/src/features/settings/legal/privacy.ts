@@ -81,20 +81,6 @@ export const PRIVACY: LegalDocument = [
   },
   {
     en: {
-      heading: 'Alerts',
-      paragraphs: [
-        'If you turn alerts on, our server keeps your device’s push token, your alert settings, and the games and dates of your tickets. Alerts need none of your numbers. They travel through Expo and then Apple or Google, and never show what you won. Reminders to claim are scheduled on your device.',
-      ],
-    },
-    fr: {
-      heading: 'Alertes',
-      paragraphs: [
-        'Si vous activez les alertes, notre serveur conserve le jeton de notification de votre appareil, vos réglages d’alertes ainsi que les jeux et les dates de vos billets. Les alertes n’ont besoin d’aucun de vos numéros. Elles passent par Expo, puis par Apple ou Google, et n’affichent jamais ce que vous avez gagné. Les rappels de réclamation sont programmés sur votre appareil.',
-      ],
-    },
-  },
-  {
-    en: {
       heading: 'Where your data goes',
       paragraphs: [
         'Our server, and the companies named above, may handle your data outside Québec and outside Canada, where local law applies to it.',
