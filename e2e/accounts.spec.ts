@@ -2,10 +2,10 @@ import { expect, expectAccessible, test } from './support/index.ts';
 import { signIn, WITH_STAND_INS } from './support/stand-ins.ts';
 
 test('a server with nothing configured says that sign-in and Premium are off', async ({ openApp }) => {
-  const page = await openApp({ path: '/delete-account' });
-  await expect(page.getByText('Sign-in is not set up here')).toBeVisible();
-  await page.goto('/premium');
+  const page = await openApp({ path: '/premium' });
   await expect(page.getByText('Premium is not on sale here')).toBeVisible();
+  await page.goto('/delete-account');
+  await expect(page.getByText('Sign-in is not set up here')).toBeVisible();
   expect(await page.evaluate('globalThis.standIns')).toBeUndefined();
 });
 
@@ -29,6 +29,7 @@ test('Premium is bought, ends with a refund, and the account is deleted from a b
 
   const browser = await openApp({
     server,
+    region: null,
     path: '/delete-account',
     colorScheme: 'dark',
     viewport: { width: 320, height: 640 },

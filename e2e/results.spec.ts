@@ -5,7 +5,7 @@ test('Home, Results, a draw and Settings open on stored draws', async ({ openApp
   await expect(page.getByText('Lotto Max').first()).toBeVisible();
   await page.screenshot({ path: test.info().outputPath('home.png') });
   await openTab(page, 'Results');
-  await expect(page.getByText(/Oct 20|Nov 24/).last()).toBeVisible();
+  await expect(page.getByRole('button', { name: /Lotto Max.*(Oct 20|Nov 24)/ }).first()).toBeVisible();
   await page.screenshot({ path: test.info().outputPath('results.png') });
   await page.goto('/draw/LMAX/2026-06-02');
   await expect(page.getByText('$138,272.80')).toBeVisible();

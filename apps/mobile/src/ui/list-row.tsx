@@ -15,7 +15,8 @@ interface RowText {
   disabled?: boolean;
 }
 
-type RowFrameProps = RowText & Omit<TouchableProps, 'children'> & { danger?: boolean; children?: ReactNode };
+type RowFrameProps = RowText &
+  Omit<TouchableProps, 'children' | 'label'> & { danger?: boolean; children?: ReactNode };
 
 function RowFrame({ label, detail, icon, danger, children, ...rest }: RowFrameProps): ReactElement {
   return (

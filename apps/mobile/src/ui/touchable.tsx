@@ -3,8 +3,8 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 import { TOUCH_TARGET } from './theme/tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
-  /** What a screen reader says. It should contain the visible text. */
-  label: string;
+  /** What a screen reader says. It must contain the visible text; null has the contents read instead. */
+  label: string | null;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -27,7 +27,7 @@ export function Touchable({
   return (
     <Pressable
       role={role}
-      aria-label={label}
+      aria-label={label ?? undefined}
       disabled={disabled}
       onPress={() => onPress()}
       {...{ onKeyDown }}

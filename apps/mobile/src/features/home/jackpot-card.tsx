@@ -13,13 +13,7 @@ import { areResultsLate } from '@lotto/core/jackpots';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useDrawFeed } from '@/draws';
-import {
-  LoadFailed,
-  OperatorButton,
-  openDraw,
-  useSpokenDraw,
-  WinningNumbers,
-} from '@/features/results/parts';
+import { LoadFailed, OperatorButton, openDraw, WinningNumbers } from '@/features/results/parts';
 import { useCommonText, useFormat } from '@/i18n';
 import { Card, Column, Divider, GameName, Icon, Pill, Row, Shimmer, space, Text, Touchable } from '@/ui';
 import { FixedPrize, RollingJackpot } from './prize-headline';
@@ -112,15 +106,11 @@ function LatestResult({
   draw: Draw;
   isLate: boolean;
 }): ReactElement {
-  const [t, common, format, spoken] = [useText(), useCommonText(), useFormat(), useSpokenDraw()];
+  const [t, format] = [useText(), useFormat()];
   const title = t('latestResult', { date: format.day(draw.date) });
-  const label = [common(game), title, isLate && t('late'), spoken(draw), draw.disputed && t('disputed')];
+
   return (
-    <Touchable
-      label={label.filter(Boolean).join('. ')}
-      onPress={() => openDraw(draw)}
-      style={{ ...FOOTER_PADDING, gap: space.sm }}
-    >
+    <Touchable label={null} onPress={() => openDraw(draw)} style={{ ...FOOTER_PADDING, gap: space.sm }}>
       <Row>
         <Row wrap grow>
           <Text variant="caption" tone="muted">

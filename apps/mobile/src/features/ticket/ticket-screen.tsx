@@ -47,7 +47,7 @@ function TicketDetail({ ticket }: { ticket: CheckedTicket }): ReactElement {
       <Card flush>
         <VerdictStub ticket={ticket} />
       </Card>
-      {inWords && <Text variant="strong">{inWords}</Text>}
+      {inWords && <Text tone="muted">{inWords}</Text>}
       {correction && (
         <Notice tone="warning" message={t('corrected', { date: format.day(correction.date) })}>
           <Button compact variant="quiet" label={common('dismiss')} onPress={() => dismissCorrection(id)} />
