@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test } from './support/index.ts';
+import { expect, expectAccessible, ROOT, test } from './support/index.ts';
 
 const time = '2026-06-03T17:00:00Z';
 const overlay = (page) => page.getByRole('dialog', { name: 'You won' });
@@ -76,4 +76,42 @@ test('a ticket whose draw is missing is never a loss, and the player can settle 
   await page.getByRole('textbox', { name: /^Bonus/ }).fill('48');
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(overlay(page)).toContainText('$20');
+});
+
+test('a corrected result checks the ticket again, and the player is told', async ({
+  openApp,
+  startServer,
+}) => {
+  const server = await startServer();
+  const draw = { gameCode: 'LMAX', date: '2027-01-05', bonus: 51, maxmillions: [], maxplus: [] };
+  await server.publish('LMAX', [{ ...draw, numbers: [44, 45, 46, 47, 48, 49, 50] }]);
+  const page = await openApp({ server, path: '/editor', time: '2027-01-06T20:00:00Z' });
+  await addTicket(page, /Jan 5\b/, SIX_AND_BONUS);
+  await expect(page.getByText('No prize', { exact: true })).toBeVisible();
+
+  await server.publish('LMAX', [{ ...draw, numbers: [6, 7, 23, 28, 48, 49, 50] }]);
+  await expect(async () => {
+    await page.clock.fastForward('30:00');
+    await expect(overlay(page)).toContainText('$20', { timeout: 3000 });
+  }).toPass();
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await expect(page.getByText(/were corrected/)).toBeVisible();
+});
+
+test('the Editor keeps what was typed over a restart', async ({ openApp }) => {
+  const page = await openApp({ path: '/editor', time });
+  await page.getByRole('textbox', { name: 'Line 1' }).fill('1 2 3');
+  await page.waitForTimeout(2000);
+  await page.reload();
+  await expect(page.getByRole('textbox', { name: 'Line 1' })).toHaveValue('1 2 3');
+});
+
+test('a photo with a hidden line gets no verdict, and opens for review', async ({ openApp, showCamera }) => {
+  await showCamera(`${ROOT}/e2e/fixtures/line-hidden.jpg`);
+  const page = await openApp({ path: '/scan' });
+  await page.getByRole('button', { name: 'Take photo' }).click();
+  await page.getByRole('button', { name: /Needs review/ }).click();
+  await expect(page.getByRole('button', { name: 'Confirm ticket' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Enlarge/ }).first()).toBeVisible();
+  await page.screenshot({ path: test.info().outputPath('review.png') });
 });
