@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { type ScrollView, View } from 'react-native';
 import type { Item } from '@/data';
-import { finishScanByHand, type ScanNotes } from '@/features/scanner';
+import { finishScanByHand, type ScanNotes, TicketPhoto } from '@/features/scanner';
 import { saveFailureMessage } from '@/tickets';
 import { Button, FieldError, goBack, Notice, Screen, showToast, space } from '@/ui';
 import { EditingContext } from './editing';
@@ -15,7 +15,6 @@ import { ReviewNotice } from './review-notice';
 import { acceptsPartialPlay, saveTicket } from './save-ticket';
 import { useText } from './strings';
 import { useKeptForm } from './use-kept-form';
-import { ZoomablePhoto } from './zoomable-photo';
 
 const PHOTO_HEIGHT = 220;
 
@@ -85,7 +84,7 @@ export function Editor({ name, opened, edited, notes, failedPhotoId }: EditorPro
   );
   const photoId = failedPhotoId ?? notes?.photoId;
   const photo = photoId && (
-    <ZoomablePhoto photoId={photoId} rotation={notes?.rotation} maxHeight={PHOTO_HEIGHT} />
+    <TicketPhoto photoId={photoId} rotation={notes?.rotation} maxHeight={PHOTO_HEIGHT} />
   );
   const hasCrops = isReview && Boolean(notes?.doubts.length);
   const plainTitle = edited ? 'editTitle' : 'addTitle';

@@ -1,11 +1,11 @@
 import ScanEye from 'lucide-react-native/icons/scan-eye';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { TicketPhoto } from '@/features/scanner';
 import { Icon, Row, radius, space, Text, useTheme } from '@/ui';
 import { useEditing } from './editing';
 import { doubtPlace, type Place } from './marks';
 import { useText } from './strings';
-import { ZoomablePhoto } from './zoomable-photo';
 
 const CROP_HEIGHT = 140;
 
@@ -43,7 +43,7 @@ export function Marked({ place, children }: { place: Place; children?: ReactNode
         </Row>
       ))}
       {review && doubts.length > 0 && (
-        <ZoomablePhoto
+        <TicketPhoto
           photoId={review.photoId}
           rotation={review.rotation}
           area={area}

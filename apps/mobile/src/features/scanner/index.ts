@@ -6,7 +6,7 @@ export { finishScanByHand } from './queue/actions';
 export type { ScanJob } from './queue/scan-job';
 export { type ScanNotes, useScanNotes } from './queue/scan-notes';
 export { ScanJobCard } from './scan-job-card';
-export { TicketPhoto, useRetakeTip } from './ticket-photo';
+export { TicketPhoto } from './ticket-photo';
 
 /** Newest first. */
 export function useScanJobs(): ScanJob[] {

@@ -64,11 +64,6 @@ export const useText = defineStrings(
     enlarge: 'Enlarge the photo',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
-    moreLight: 'For a cleaner scan, retake it in more light.',
-    holdSteadyTip: 'For a cleaner scan, hold the phone still until the ticket is sharp.',
-    showWholeTicket: 'For a cleaner scan, show the whole ticket with nothing covering it.',
-    moveCloser: 'For a cleaner scan, move closer so that the ticket fills the frame.',
-    flatten: 'For a cleaner scan, flatten the ticket and shoot from straight above.',
   },
   {
     title: 'Scanner',
@@ -133,10 +128,5 @@ export const useText = defineStrings(
     enlarge: 'Agrandir la photo',
     zoomIn: 'Zoom avant',
     zoomOut: 'Zoom arrière',
-    moreLight: 'Pour une meilleure lecture, reprenez la photo avec plus de lumière.',
-    holdSteadyTip: 'Pour une meilleure lecture, restez immobile jusqu’à ce que le billet soit net.',
-    showWholeTicket: 'Pour une meilleure lecture, montrez tout le billet, sans rien dessus.',
-    moveCloser: 'Pour une meilleure lecture, approchez-vous pour que le billet remplisse le cadre.',
-    flatten: 'Pour une meilleure lecture, aplatissez le billet et photographiez-le d’en haut.',
   },
 );

@@ -1,4 +1,3 @@
-import type { RetakeTip } from '@lotto/core';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -37,9 +36,4 @@ export function TicketPhoto(props: FramedPhotoProps): ReactElement {
       </Sheet>
     </>
   );
-}
-
-export function useRetakeTip(tip: RetakeTip | undefined): string | undefined {
-  const t = useText();
-  return tip && t(tip === 'holdSteady' ? 'holdSteadyTip' : tip);
 }
