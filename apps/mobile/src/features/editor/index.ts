@@ -1,4 +1,3 @@
 export { formatNumbers } from './form';
 export { NumbersField } from './numbers-field';
 export { formatRaffleNumbers, parseRaffleNumbers } from './raffle-text';
-export { PhotoSheet } from './zoomable-photo';
